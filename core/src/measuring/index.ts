@@ -1,1 +1,37 @@
-export {};
+export {
+  BROKE_TOGETHER_MS,
+  brokeTogether,
+  findRuns,
+  type LoggedRun,
+  LONGEST_RUN_MS,
+  recoveredDistanceM,
+  RUN_MARGIN_MS,
+} from './findRuns.ts';
+export {
+  type Fix,
+  FIX_LOG_DAYS,
+  metresBetween,
+  type Place,
+  readFix,
+} from './fix.ts';
+export {measureRun} from './measureRun.ts';
+export {decodePath, thinTrail} from './path.ts';
+export {standingsAt} from './replay.ts';
+export {fixWindowOf, type MeasuredRound, type TimeSpan} from './round.ts';
+export {
+  advanceRun,
+  finishedAtOf,
+  remeasureRun,
+  type RunState,
+  type RunUpdate,
+  startRun,
+} from './runState.ts';
+export {SPLIT_M} from './splits.ts';
+export {
+  isSignalLost,
+  signalLostAfterS,
+  standingAt,
+  type StandingFigures,
+  standingOf,
+} from './standing.ts';
+export type {TrailPoint} from './trail.ts';

@@ -1,0 +1,107 @@
+import {
+  MAX_ROUND_DISTANCE_M,
+  MIN_ROUND_DISTANCE_M,
+  ROUND_TIME_LIMIT_MS,
+} from '../contract/rounds.ts';
+import {
+  type Fix,
+  inTimeOrder,
+  pairsOf,
+  secondsBetween,
+  speedBetween,
+} from './fix.ts';
+import {type Gallop, gallopsOf} from './gallops.ts';
+import {isWithin} from './round.ts';
+import {averageSpeedMs} from './standing.ts';
+import {traceRun} from './trace.ts';
+import {LINE_TOLERANCE_M} from './trail.ts';
+
+/**
+ * Only the fixes this near a run bear on it. For the runs that broke from A to B,
+ * load from `A - RUN_MARGIN_MS` to `B + LONGEST_RUN_MS + RUN_MARGIN_MS`.
+ */
+export const RUN_MARGIN_MS = 4 * 60_000;
+export const LONGEST_RUN_MS = ROUND_TIME_LIMIT_MS;
+export const BROKE_TOGETHER_MS = 20_000;
+
+const SHORTEST_RUN_M = 500;
+/** No camel holds 54 km/h for half a minute. */
+const ROAD_SPEED_MS = 15;
+const ROAD_SPELL_MS = 30_000;
+/** Nor is one loaded or unloaded this fast, so a gallop so near a road is the lorry's. */
+const LOADING_MS = 3 * 60_000;
+/** A round that starts before a camel's break finds it a drift away from where it broke. */
+const DRIFT_M = 10;
+
+/** Times are epoch milliseconds. */
+export interface LoggedRun {
+  brokeAt: number;
+  endedAt: number;
+  distanceM: number;
+  avgSpeedMs: number;
+}
+
+/** The moments at which the tracker had been at road speed for a spell. */
+const roadTimesOf = (fixes: readonly Fix[]) => {
+  const times: number[] = [];
+  let spell: Fix[] = [];
+  for (const [from, to] of pairsOf(fixes)) {
+    spell = speedBetween(from, to) > ROAD_SPEED_MS ? [...spell, from] : [];
+    const [start] = spell;
+    // One wild fix makes two fast steps, however long they take.
+    if (start && spell.length > 2 && to.t - start.t >= ROAD_SPELL_MS) {
+      if (speedBetween(start, to) > ROAD_SPEED_MS) {
+        times.push(start.t, to.t);
+      }
+      spell.shift();
+    }
+  }
+  return times;
+};
+
+const runOf = (fixes: readonly Fix[], {brokeAt, endedAt}: Gallop) => {
+  const round = {startedAt: brokeAt, endedAt, distanceM: Infinity};
+  const distanceM = traceRun(fixes, round).points.at(-1)?.distanceM ?? 0;
+  const timeS = secondsBetween(brokeAt, endedAt);
+  return {
+    brokeAt,
+    endedAt,
+    distanceM,
+    avgSpeedMs: averageSpeedMs(distanceM, timeS),
+  };
+};
+
+/** The runs of over 500 m in one camel's fixes, oldest first. */
+export const findRuns = (fixes: readonly Fix[]): LoggedRun[] => {
+  const roadTimes = roadTimesOf(inTimeOrder(fixes));
+  const onFoot = ({brokeAt, endedAt}: Gallop) => {
+    const around = {from: brokeAt - LOADING_MS, to: endedAt + LOADING_MS};
+    return (
+      endedAt - brokeAt <= LONGEST_RUN_MS &&
+      !roadTimes.some(t => isWithin(around, t))
+    );
+  };
+  return gallopsOf(fixes)
+    .filter(onFoot)
+    .map(gallop => runOf(fixes, gallop))
+    .filter(run => run.distanceM > SHORTEST_RUN_M);
+};
+
+type Break = Pick<LoggedRun, 'brokeAt'>;
+
+export const brokeTogether = (a: Break, b: Break): boolean =>
+  Math.abs(a.brokeAt - b.brokeAt) <= BROKE_TOGETHER_MS;
+
+/** The longest whole hundred of metres that each run finishes, in a round from the first break. */
+export const recoveredDistanceM = (
+  runs: readonly {brokeAt: number | string; distanceM: number}[],
+): number => {
+  const oneBreak = new Set(runs.map(run => run.brokeAt)).size === 1;
+  const sureM =
+    Math.min(...runs.map(run => run.distanceM)) +
+    (oneBreak ? LINE_TOLERANCE_M : -DRIFT_M);
+  return Math.min(
+    Math.max(Math.floor(sureM / 100) * 100, MIN_ROUND_DISTANCE_M),
+    MAX_ROUND_DISTANCE_M,
+  );
+};

@@ -1,0 +1,51 @@
+import {type Fix, metresBetween, type Place} from './fix.ts';
+
+const MIN_SPEED_MS = 0.5;
+const MIN_STEP_M = 2;
+/** No standing receiver strays this far, so beyond it the camel has moved. */
+const MAX_STRAY_M = 50;
+
+export type Jitter = 'standing' | 'under_2_m' | 'scatter';
+
+export const reportsStanding = ({speedMs}: Fix): boolean =>
+  (speedMs ?? Infinity) < MIN_SPEED_MS;
+
+/** Whether the corner at `via` is sharper than 60°, by the law of cosines. */
+const doublesBack = (from: Place, via: Place, to: Place) => {
+  const inM = metresBetween(from, via);
+  const outM = metresBetween(via, to);
+  return metresBetween(from, to) ** 2 < inM ** 2 + outM ** 2 - inM * outM;
+};
+
+interface Footing {
+  counted: Place;
+  countedBefore: Place | null;
+  scattering: boolean;
+}
+
+/** Why a plausible fix, reached at `stepSpeedMs`, adds no distance. Null if it does. */
+export const jitterOf = (
+  {counted, countedBefore, scattering}: Footing,
+  fix: Fix,
+  stepSpeedMs: number,
+): Jitter | null => {
+  if (stepSpeedMs < MIN_SPEED_MS) {
+    return 'standing';
+  }
+  const movedM = metresBetween(counted, fix);
+  if (movedM > MAX_STRAY_M) {
+    return null;
+  }
+  if (reportsStanding(fix)) {
+    return 'standing';
+  }
+  if (scattering) {
+    return 'scatter';
+  }
+  if (movedM < MIN_STEP_M) {
+    return 'under_2_m';
+  }
+  return countedBefore && doublesBack(countedBefore, counted, fix)
+    ? 'scatter'
+    : null;
+};

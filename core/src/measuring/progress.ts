@@ -1,0 +1,134 @@
+import {
+  between,
+  type Fix,
+  metresBetween,
+  type Place,
+  speedBetween,
+} from './fix.ts';
+import {type Jitter, jitterOf} from './jitter.ts';
+import {type Approach, originOf} from './origin.ts';
+import type {MeasuredRound} from './round.ts';
+import {
+  LINE_TOLERANCE_M,
+  stepAtDistance,
+  stepAtTime,
+  type TrailPoint,
+} from './trail.ts';
+
+/** The speed of a single 1 s step flickers too much to read. */
+const SPEED_SMOOTHING_MS = 2000;
+
+/** How far the plausible fixes have brought a camel. */
+export interface Progress {
+  approach: Approach | null;
+  /** The trail's last point. */
+  counted: TrailPoint | null;
+  countedBefore: Place | null;
+  /** The fixes doubled back, and have not yet left the last counted point behind. */
+  scattering: boolean;
+  speedMs: number;
+  stoppedBy: 'finish' | 'end' | null;
+}
+
+export const NO_PROGRESS: Progress = {
+  approach: null,
+  counted: null,
+  countedBefore: null,
+  scattering: false,
+  speedMs: 0,
+  stoppedBy: null,
+};
+
+export interface Move {
+  progress: Progress;
+  points: TrailPoint[];
+  dropped?: Jitter | 'before_start' | 'after_end';
+}
+
+/** Cuts a step short at the finish line or the stopped clock, whichever comes first. */
+const cutShort = (
+  from: TrailPoint,
+  to: TrailPoint,
+  {distanceM, endedAt}: MeasuredRound,
+): [TrailPoint, Progress['stoppedBy']] => {
+  const ended = endedAt != null && to.t > endedAt;
+  const reached = ended ? stepAtTime(from, to, endedAt) : to;
+  return reached.distanceM >= distanceM - LINE_TOLERANCE_M
+    ? [stepAtDistance(from, reached, distanceM), 'finish']
+    : [reached, ended ? 'end' : null];
+};
+
+const step = (
+  progress: Progress & {counted: TrailPoint},
+  previous: Fix,
+  fix: Fix,
+  round: MeasuredRound,
+): Move => {
+  const {counted} = progress;
+  const stepSpeedMs = speedBetween(previous, fix);
+  const jitter = jitterOf(progress, fix, stepSpeedMs);
+  if (jitter) {
+    return {
+      progress: {
+        ...progress,
+        scattering: progress.scattering || jitter === 'scatter',
+        // A walk at 1 s reports is counted every other fix, and keeps its speed between.
+        speedMs: jitter === 'under_2_m' ? progress.speedMs : 0,
+      },
+      points: [],
+      dropped: jitter,
+    };
+  }
+  const [point, stoppedBy] = cutShort(
+    counted,
+    {
+      t: fix.t,
+      lat: fix.lat,
+      lng: fix.lng,
+      speedMs: stepSpeedMs,
+      distanceM: counted.distanceM + metresBetween(counted, fix),
+      trailIndex: counted.trailIndex + 1,
+    },
+    round,
+  );
+  const weight = Math.min(1, (fix.t - previous.t) / SPEED_SMOOTHING_MS);
+  return {
+    progress: {
+      approach: null,
+      counted: point,
+      countedBefore: {lat: counted.lat, lng: counted.lng},
+      scattering: false,
+      speedMs: between(progress.speedMs || stepSpeedMs, stepSpeedMs, weight),
+      stoppedBy,
+    },
+    points: [point],
+  };
+};
+
+/** Takes a plausible fix. `previous` is the plausible fix before it. */
+export const moveTo = (
+  progress: Progress,
+  previous: Fix | undefined,
+  fix: Fix,
+  round: MeasuredRound,
+): Move => {
+  if (fix.t < round.startedAt) {
+    const speedMs = previous ? speedBetween(previous, fix) : null;
+    return {
+      progress: {...progress, approach: {fix, speedMs}},
+      points: [],
+      dropped: 'before_start',
+    };
+  }
+  const counted =
+    progress.counted ?? originOf(progress.approach, fix, round.startedAt);
+  if (counted.t > (round.endedAt ?? Infinity)) {
+    return {progress, points: [], dropped: 'after_end'};
+  }
+  const underWay = {...progress, counted};
+  const move =
+    previous && fix.t > counted.t
+      ? step(underWay, previous, fix, round)
+      : {progress: underWay, points: []};
+  return progress.counted ? move : {...move, points: [counted, ...move.points]};
+};
