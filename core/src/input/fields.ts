@@ -76,7 +76,7 @@ const readWholeNumber = (
         : 'not_a_whole_number',
     ),
   });
-  return z.NEVER;
+  return null;
 };
 
 /** Lets a whole number also arrive as people type it: `٤٠٠٠`, `4,000`, ` 4000 `. Blank is null. */

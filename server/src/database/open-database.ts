@@ -1,0 +1,40 @@
+import {DataSource, MigrationExecutor} from 'typeorm';
+import type {Settings} from '../platform/settings.ts';
+import {ENTITIES} from './entities.ts';
+import {MIGRATIONS} from './migrations/index.ts';
+
+const CONNECT_WITHIN_MS = 10_000;
+
+/** The lock lets several processes start at once: one migrates and the others wait. */
+const migrate = (database: DataSource) =>
+  database.transaction(async manager => {
+    await manager.query(
+      `SELECT pg_advisory_xact_lock(hashtext('midmar migrations'))`,
+    );
+    await new MigrationExecutor(
+      database,
+      manager.queryRunner,
+    ).executePendingMigrations();
+  });
+
+/** Connects and brings the schema up to date. */
+export const openDatabase = async (settings: Settings): Promise<DataSource> => {
+  const database = await new DataSource({
+    type: 'postgres',
+    url: settings.DATABASE_URL,
+    applicationName: 'midmar',
+    poolSize: settings.DATABASE_POOL_SIZE,
+    connectTimeoutMS: CONNECT_WITHIN_MS,
+    extra: {keepAlive: true, keepAliveInitialDelayMillis: CONNECT_WITHIN_MS},
+    installExtensions: false,
+    entities: ENTITIES,
+    migrations: MIGRATIONS,
+  }).initialize();
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+  return database;
+};

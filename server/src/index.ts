@@ -1,0 +1,3 @@
+export {createServer} from './create-server.ts';
+export {Clock} from './platform/clock.ts';
+export {readSettings} from './platform/settings.ts';

@@ -1,0 +1,90 @@
+import {Refusal} from '@midmar/core';
+import type {
+  DataSource,
+  EntityManager,
+  EntityTarget,
+  FindOptionsWhere,
+} from 'typeorm';
+import {TombstoneEntity} from './tombstone.entity.ts';
+
+interface Owned {
+  id: string;
+  ownerId: string;
+}
+
+/**
+ * A transaction that holds the owner's lock, so that one account's writes take turns.
+ * Locks are always taken in this order: owner, devices by id, rounds by id, push feeds by owner.
+ */
+export const writeAsOwner = <T>(
+  database: DataSource,
+  ownerId: string,
+  write: (manager: EntityManager) => Promise<T>,
+): Promise<T> =>
+  database.transaction(async manager => {
+    const owners = await manager.query<unknown[]>(
+      'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE',
+      [ownerId],
+    );
+    if (owners.length === 0) {
+      throw new Refusal('unauthorized');
+    }
+    return write(manager);
+  });
+
+/** Another owner's record is not found, just as a missing one is. */
+export const findOwned = async <T extends Owned>(
+  manager: EntityManager,
+  entity: EntityTarget<T>,
+  ownerId: string,
+  id: string,
+): Promise<T> => {
+  const record = await manager.findOneBy(entity, {
+    id,
+    ownerId,
+  } as FindOptionsWhere<T>);
+  if (!record) {
+    throw new Refusal('not_found');
+  }
+  return record;
+};
+
+/**
+ * For a create that brings its own id: the record if this is a repeat, or null
+ * if the id is free. Another owner's id, or a deleted one, is not found.
+ */
+export const findRepeat = async <T extends Owned>(
+  manager: EntityManager,
+  entity: EntityTarget<T>,
+  ownerId: string,
+  id: string | undefined,
+): Promise<T | null> => {
+  if (id === undefined) {
+    return null;
+  }
+  const record = await manager.findOneBy(entity, {id} as FindOptionsWhere<T>);
+  if (
+    record ? record.ownerId !== ownerId : await isBuried(manager, ownerId, id)
+  ) {
+    throw new Refusal('not_found');
+  }
+  return record;
+};
+
+export const isBuried = (
+  manager: EntityManager,
+  ownerId: string,
+  id: string,
+): Promise<boolean> => manager.existsBy(TombstoneEntity, {ownerId, id});
+
+/** Call it with the ids of the records being deleted. */
+export const bury = async (
+  manager: EntityManager,
+  ownerId: string,
+  ids: string[],
+): Promise<void> => {
+  await manager.query(
+    'INSERT INTO tombstones ("ownerId", id) SELECT $1, unnest($2::uuid[]) ON CONFLICT DO NOTHING',
+    [ownerId, ids],
+  );
+};

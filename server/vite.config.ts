@@ -1,0 +1,13 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  build: {
+    ssr: true,
+    target: 'node20',
+    sourcemap: true,
+    rolldownOptions: {input: {main: 'src/main.ts'}},
+  },
+  // core is source, so it goes into the build. Every other package stays in node_modules.
+  ssr: {noExternal: ['@midmar/core']},
+  test: {maxWorkers: 3, testTimeout: 60_000, hookTimeout: 120_000},
+});
