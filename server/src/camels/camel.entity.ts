@@ -27,6 +27,10 @@ export class CamelEntity extends OwnedRecord {
   @Column('text', {nullable: true})
   ownerLabel!: string | null;
 
+  /** A digest of the photo, so that its address changes whenever it does. */
+  @Column('text', {nullable: true})
+  photoVersion!: string | null;
+
   /** The row stays, because results refer to it. */
   @Column('boolean', {default: false})
   deleted!: boolean;

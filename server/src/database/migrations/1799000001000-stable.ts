@@ -16,6 +16,7 @@ export class Stable1799000001000 implements MigrationInterface {
         "registrationNo" text,
         "microchipNo" text,
         "ownerLabel" text,
+        "photoVersion" text,
         deleted boolean NOT NULL DEFAULT false,
         "updatedAt" timestamptz NOT NULL
       );
