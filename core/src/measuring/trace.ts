@@ -55,6 +55,7 @@ const confirmDoubtful = (trace: Trace, round: MeasuredRound) => {
     if (move.progress.stoppedBy === 'finish') {
       record(trace, screening.last, move);
     }
+    trace.measure.screening = {...screening, doubtful: false, rival: null};
     trace.measure.beforeDoubt = null;
   }
 };
