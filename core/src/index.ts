@@ -19,7 +19,11 @@ export * from './contract/socket.ts';
 export * from './contract/training.ts';
 export * from './input/problems.ts';
 export * from './input/typing.ts';
-export {id as idSchema, instant as instantSchema} from './input/fields.ts';
+export {
+  id as idSchema,
+  instant as instantSchema,
+  wholeNumber,
+} from './input/fields.ts';
 export * from './measuring/index.ts';
 export * from './rules/ageClass.ts';
 export * from './rules/devices.ts';
