@@ -28,4 +28,5 @@ export * from './measuring/index.ts';
 export * from './rules/ageClass.ts';
 export * from './rules/devices.ts';
 export * from './rules/edits.ts';
+export * from './rules/fittings.ts';
 export * from './rules/races.ts';

@@ -1,10 +1,14 @@
 import {SessionEntity} from '../auth/session.entity.ts';
 import {CamelEntity} from '../camels/camel.entity.ts';
+import {CommandEntity} from '../commands/command.entity.ts';
 import {DeviceEntity} from '../devices/device.entity.ts';
+import {FittingEntity} from '../devices/fitting.entity.ts';
 import {HardwareEntity} from '../devices/hardware.entity.ts';
 import {NoteEntity} from '../notes/note.entity.ts';
 import {PhotoEntity} from '../photos/photo.entity.ts';
 import {ThrottleCountEntity} from '../platform/throttle-count.entity.ts';
+import {PushFeedEntity} from '../push/push-feed.entity.ts';
+import {PushMessageEntity} from '../push/push-message.entity.ts';
 import {RaceEntity} from '../races/race.entity.ts';
 import {TombstoneEntity} from '../records/tombstone.entity.ts';
 import {RoundEntity} from '../rounds/round.entity.ts';
@@ -13,10 +17,14 @@ import {UserEntity} from '../users/user.entity.ts';
 
 export const ENTITIES = [
   CamelEntity,
+  CommandEntity,
   DeviceEntity,
+  FittingEntity,
   HardwareEntity,
   NoteEntity,
   PhotoEntity,
+  PushFeedEntity,
+  PushMessageEntity,
   RaceEntity,
   RoundEntity,
   SessionEntity,

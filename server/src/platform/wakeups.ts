@@ -20,7 +20,7 @@ const CHECK_EVERY_MS = 1000;
 const ANSWER_WITHIN_MS = 5000;
 
 export interface Wakeup {
-  /** A user's id for their sockets, or a device's id for its long poll. */
+  /** A user's id for their sockets, or a device's serial for its long poll. */
   to: string;
   /** Absent: look in the database for whatever is new. */
   nudge?: Nudge;

@@ -1,4 +1,5 @@
 export * from './client.ts';
 export * from './clock.ts';
 export * from './database.ts';
+export * from './devices.ts';
 export * from './server.ts';

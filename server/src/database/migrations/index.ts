@@ -2,6 +2,9 @@ import {Accounts1799000000000} from './1799000000000-accounts.ts';
 import {Stable1799000001000} from './1799000001000-stable.ts';
 import {NotesAndPhotos1799000002000} from './1799000002000-notes-and-photos.ts';
 import {Support1799000002100} from './1799000002100-support.ts';
+import {Fittings1799000004000} from './1799000004000-fittings.ts';
+import {Commands1799000004100} from './1799000004100-commands.ts';
+import {Push1799000004200} from './1799000004200-push.ts';
 
 export const MIGRATIONS = [
   // TypeORM runs them in the order of the times in their names.
@@ -9,4 +12,7 @@ export const MIGRATIONS = [
   Stable1799000001000,
   NotesAndPhotos1799000002000,
   Support1799000002100,
+  Fittings1799000004000,
+  Commands1799000004100,
+  Push1799000004200,
 ];

@@ -1,0 +1,40 @@
+import {Refusal, SETTING_RANGES, type DeviceSettings} from '@midmar/core';
+import type {EntityManager} from 'typeorm';
+import type {DeviceEntity} from '../devices/device.entity.ts';
+import {whipRestsFrom} from './command-life.ts';
+import {CommandEntity} from './command.entity.ts';
+
+/** The intensity last asked for. A level that came with the trigger can lower it, and never raise it. */
+export const strikeOf = (
+  {settings}: DeviceEntity,
+  {whipLevel = Infinity}: DeviceSettings,
+): DeviceSettings => ({
+  whipLevel: Math.min(settings.whipLevel ?? 0, whipLevel),
+});
+
+/** The uncollected triggers, held to an intensity that was lowered after the tap. */
+export const softenedTriggers = (
+  pending: CommandEntity[],
+  device: DeviceEntity,
+): CommandEntity[] =>
+  pending
+    .filter(({kind, deliveredAt}) => kind === 'trigger' && !deliveredAt)
+    .map(trigger => ({...trigger, payload: strikeOf(device, trigger.payload)}));
+
+export const holdToWhipInterval = async (
+  manager: EntityManager,
+  {id, settings}: DeviceEntity,
+  now: number,
+): Promise<void> => {
+  const last = await manager.findOne(CommandEntity, {
+    where: {deviceId: id, kind: 'trigger'},
+    order: {seq: 'DESC'},
+  });
+  const {whipIntervalS = SETTING_RANGES.whipIntervalS[1]} = settings;
+  const waitS = last
+    ? (whipRestsFrom(last, now) - now) / 1000 + whipIntervalS
+    : 0;
+  if (waitS > 0) {
+    throw new Refusal('trigger_too_soon', {retryAfterS: Math.ceil(waitS)});
+  }
+};

@@ -1,0 +1,35 @@
+import {In, type EntityManager} from 'typeorm';
+import {bury} from '../records/ownership.ts';
+import {DeviceEntity} from './device.entity.ts';
+import {applySwap} from './fitting.ts';
+import {HardwareEntity} from './hardware.entity.ts';
+import {lockDevices} from './lock-devices.ts';
+
+/** A unit goes back to the inventory. A phone was never part of it, and goes for good. */
+const dropClaims = async (manager: EntityManager, devices: DeviceEntity[]) => {
+  const serial = In(devices.map(device => device.serial));
+  await manager.delete(DeviceEntity, {serial});
+  await manager.delete(HardwareEntity, {serial, type: 'phone'});
+};
+
+/** Refused in a live round. Its history stays with the owner, whose lock this needs. */
+export const releaseDevice = async (
+  manager: EntityManager,
+  device: DeviceEntity,
+  now: number,
+): Promise<void> => {
+  await applySwap(
+    manager,
+    device.ownerId,
+    {deviceId: device.id, camelId: null},
+    {at: now, onArrival: true},
+  );
+  await dropClaims(manager, [device]);
+  await bury(manager, device.ownerId, [device.id]);
+};
+
+/** For an account that is being erased. */
+export const releaseDevicesOf = async (
+  manager: EntityManager,
+  ownerId: string,
+): Promise<void> => dropClaims(manager, await lockDevices(manager, {ownerId}));
