@@ -1,6 +1,9 @@
 import type {Language, PushReceiver} from '@midmar/core';
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type NetInfo from '@react-native-community/netinfo';
 import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
+import type {AppState} from 'react-native';
 import type {FileStore} from './files';
 import type {LocationService} from './location';
 import type {MapViewProps} from './map';
@@ -25,6 +28,12 @@ export interface ServerLink {
 /** All that the app needs from the phone. The entry point builds it and hands it to `App`. */
 export interface Services {
   server: ServerLink;
+  /** Absent: the phone's own. */
+  storage?: AsyncStorage;
+  /** Absent: the phone's own. */
+  netInfo?: Pick<typeof NetInfo, 'configure' | 'addEventListener'>;
+  /** Absent: the phone's own. */
+  appState?: Pick<AppState, 'currentState' | 'addEventListener'>;
   appVersion: string;
   phoneLanguage: Language;
   files: FileStore;

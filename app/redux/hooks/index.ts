@@ -1,0 +1,6 @@
+export * from './commands';
+export * from './history';
+export * from './records';
+export * from './store';
+export * from './useCamelPhoto';
+export * from './useRoundFeed';

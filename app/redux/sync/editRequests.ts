@@ -1,0 +1,104 @@
+import {createApi, EDITED_AT_HEADER, type Api} from '@midmar/core';
+import type {QueuedEdit} from '../../models/edit';
+import type {RecordUpdate} from '../../models/records';
+import {asDeleted} from '../selectors/overlay';
+import {storageFailed} from '../storage/phoneStorage';
+import {ignore} from './background';
+import {unlessGone} from './listing';
+import {findPhoto, photoPath} from './photoFiles';
+import type {UserScope} from './userScope';
+
+const stampedApi = ({transport}: UserScope, editedAt: number) =>
+  createApi(request =>
+    transport({
+      ...request,
+      headers: {
+        ...request.headers,
+        [EDITED_AT_HEADER]: new Date(editedAt).toISOString(),
+      },
+    }),
+  );
+
+const put = <Row>(row: Row | undefined) => ({put: row ? [row] : []});
+
+const dropped = async (from: Pick<Api['notes'], 'remove'>, id: string) => {
+  await from.remove(id).catch(unlessGone);
+  return {drop: [id]};
+};
+
+/** Sends one edit, and gives all that it changed on the server. */
+export const requestEdit = async (
+  scope: UserScope,
+  edit: QueuedEdit,
+): Promise<RecordUpdate> => {
+  const api = stampedApi(scope, edit.editedAt);
+  const {id} = edit;
+  const withRatings = async (
+    camelId: string,
+    notes: RecordUpdate['notes'],
+  ) => ({
+    notes,
+    camels: put(await scope.api.camels.get(camelId).catch(unlessGone)),
+  });
+
+  switch (edit.kind) {
+    case 'createCamel':
+      return {camels: put(await api.camels.create({...edit.content, id}))};
+    case 'updateCamel':
+      return {camels: put(await api.camels.update(id, edit.content))};
+    case 'deleteCamel': {
+      await dropped(api.camels, id);
+      const camel = scope.getState().records.camels[id];
+      return {camels: put(camel && asDeleted(camel))};
+    }
+    case 'setPhoto': {
+      const jpeg = await scope.services.files
+        .read(photoPath(scope, edit.photoUrl))
+        .catch(storageFailed);
+      const camel = await api.camels.setPhoto(id, jpeg);
+      if (camel.photoUrl) {
+        // Fetched first, so that the camel is never shown without a photo.
+        await findPhoto(scope, camel.photoUrl, 'thumbnail').catch(ignore);
+      }
+      return {camels: put(camel)};
+    }
+    case 'removePhoto':
+      return {camels: put(await api.camels.removePhoto(id).catch(unlessGone))};
+    case 'createNote':
+      return withRatings(
+        edit.camelId,
+        put(await api.notes.create({...edit.content, id})),
+      );
+    case 'updateNote':
+      return withRatings(
+        edit.camelId,
+        put(await api.notes.update(id, edit.content)),
+      );
+    case 'deleteNote':
+      return withRatings(edit.camelId, await dropped(api.notes, id));
+    case 'createRace':
+      return {races: put(await api.races.create({...edit.content, id}))};
+    case 'updateRace':
+      return {races: put(await api.races.update(id, edit.content))};
+    case 'deleteRace':
+      return {races: await dropped(api.races, id)};
+    case 'createRound':
+      return {rounds: put(await api.rounds.create({...edit.content, id}))};
+    case 'updateRound':
+      return {rounds: put(await api.rounds.update(id, edit.content))};
+    case 'deleteRound':
+      return {rounds: await dropped(api.rounds, id)};
+    case 'updateDevice': {
+      const device = await api.devices.update(id, edit.content);
+      // An assignment may have taken another device off the camel.
+      return edit.content.camelId
+        ? {devices: {put: await scope.api.devices.list()}}
+        : {devices: put(device)};
+    }
+    case 'updatePreferences':
+      return {user: await api.me.update(edit.content)};
+    case 'sendSupportMessage':
+      await api.support.create({...edit.content, id});
+      return {};
+  }
+};

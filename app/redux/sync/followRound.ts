@@ -1,0 +1,124 @@
+import {unpackFeed, type PackedFeed} from '@midmar/core';
+import {failureOf} from '../../models/failure';
+import {
+  feedFailed,
+  feedReceived,
+  feedsKept,
+  NO_FEED,
+} from '../slices/feedsSlice';
+import {readsApi} from '../slices/readsApi';
+import type {AppThunk} from '../store/thunk';
+import {ignore} from './background';
+import {isGone} from './listing';
+import {loadRound} from './loadRaces';
+import type {Follower, UserScope} from './userScope';
+
+const POLL_MS = 2000;
+/** 35 trackers nudge far more often than a screen is worth redrawing. */
+const MIN_GAP_MS = 250;
+
+/** Lanes must be read from the round as it started, and a finish brings its results along. */
+const roundAsIn = async (
+  scope: UserScope,
+  roundId: string,
+  {status, endedAt}: PackedFeed,
+) => {
+  const held = scope.getState().records.rounds[roundId];
+  if (held?.status === status && held.endedAt === endedAt) {
+    return held;
+  }
+  const round = await loadRound(scope, roundId);
+  scope.dispatch(readsApi.util.invalidateTags(['results']));
+  return round;
+};
+
+const startPolling = (scope: UserScope, roundId: string): Follower => {
+  let timers: ReturnType<typeof setTimeout>[] = [];
+  let isDue = true;
+  let isAsking = false;
+  let isResting = false;
+  let isStopped = false;
+
+  const stop = () => {
+    isStopped = true;
+    timers.forEach(clearTimeout);
+  };
+
+  const ask = async () => {
+    const {cursor} = scope.getState().feeds[roundId] ?? NO_FEED;
+    const packed = await scope.api.rounds.packedFeed(roundId, cursor);
+    const {camelIds} = await roundAsIn(scope, roundId, packed);
+    if (isStopped) {
+      return;
+    }
+    scope.dispatch(
+      feedReceived({roundId, reply: unpackFeed(packed, camelIds)}),
+    );
+    if (packed.more) {
+      isDue = true;
+      isResting = false;
+    } else if (packed.status === 'finished') {
+      stop();
+    }
+  };
+
+  const fail = (error: unknown) => {
+    if (!isStopped) {
+      scope.dispatch(feedFailed({roundId, failure: failureOf(error)}));
+    }
+    if (isGone(error) || !scope.isCurrent()) {
+      stop();
+    }
+  };
+
+  const askIfDue = () => {
+    if (!isDue || isAsking || isResting || isStopped) {
+      return;
+    }
+    isDue = false;
+    isAsking = isResting = true;
+    timers.forEach(clearTimeout);
+    timers = [
+      setTimeout(nudge, POLL_MS),
+      setTimeout(() => {
+        isResting = false;
+        askIfDue();
+      }, MIN_GAP_MS),
+    ];
+    void ask()
+      .catch(fail)
+      .then(() => {
+        isAsking = false;
+        askIfDue();
+      });
+  };
+
+  const nudge = () => {
+    isDue = true;
+    askIfDue();
+  };
+
+  askIfDue();
+  return {watchers: 0, nudge, stop};
+};
+
+/** Keeps a round's feed current until the returned function is called. All who watch share one poll. */
+export const followRound =
+  (roundId: string): AppThunk<() => void> =>
+  (dispatch, _getState, {scope}) => {
+    if (!scope) {
+      return ignore;
+    }
+    const {followers} = scope;
+    const follower = followers.get(roundId) ?? startPolling(scope, roundId);
+    follower.watchers += 1;
+    followers.set(roundId, follower);
+    dispatch(feedsKept([...followers.keys()]));
+    return () => {
+      follower.watchers -= 1;
+      if (follower.watchers === 0) {
+        follower.stop();
+        followers.delete(roundId);
+      }
+    };
+  };

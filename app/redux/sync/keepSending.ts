@@ -1,0 +1,64 @@
+import type {Edit} from '../../models/edit';
+import {failureOf} from '../../models/failure';
+import {createBackOff, ignore} from './background';
+import {sendEdits} from './editQueue';
+import type {UserScope} from './userScope';
+
+const MAX_RETRY_MS = 60_000;
+
+/** Nothing depends on these, and a throttle or a thin link can hold one up for long. */
+const canWait = ({kind}: Edit) =>
+  ['setPhoto', 'removePhoto', 'sendSupportMessage'].includes(kind);
+
+/** Empties the queue whenever it is woken, and tries again with back-off until it is empty. */
+export const keepSending = (scope: UserScope) => {
+  let isSending = false;
+  let isStopped = false;
+  let isWoken = false;
+
+  const sendAll = async () => {
+    try {
+      await sendEdits(scope, () => !isStopped);
+    } catch (error) {
+      const [stuck] = scope.getState().queue.unsent;
+      if (stuck && canWait(stuck)) {
+        await sendEdits(scope, edit => !isStopped && !canWait(edit)).catch(
+          ignore,
+        );
+      }
+      throw error;
+    }
+  };
+
+  const retryLater = (error: unknown) => {
+    if (!isStopped) {
+      backOff.schedule((failureOf(error).retryAfterS ?? 0) * 1000);
+    }
+  };
+
+  const wake = () => {
+    isWoken = isSending;
+    if (isSending || isStopped) {
+      return;
+    }
+    isSending = true;
+    void sendAll()
+      .then(backOff.reset, retryLater)
+      .then(() => {
+        isSending = false;
+        if (isWoken) {
+          wake();
+        }
+      });
+  };
+
+  const backOff = createBackOff(wake, MAX_RETRY_MS);
+
+  return {
+    wake,
+    stop: () => {
+      isStopped = true;
+      backOff.reset();
+    },
+  };
+};
