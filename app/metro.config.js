@@ -1,0 +1,17 @@
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+const defaults = getDefaultConfig(__dirname);
+const {assetExts, sourceExts} = defaults.resolver;
+
+module.exports = mergeConfig(defaults, {
+  // core and the hoisted packages are in the workspace root.
+  watchFolders: [path.resolve(__dirname, '..')],
+  transformer: {
+    babelTransformerPath: require.resolve('react-native-svg-transformer/react-native'),
+  },
+  resolver: {
+    assetExts: assetExts.filter(extension => extension !== 'svg'),
+    sourceExts: [...sourceExts, 'svg'],
+  },
+});
