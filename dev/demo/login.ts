@@ -1,0 +1,4 @@
+export const DEMO_LOGIN = {
+  email: 'trainer@example.com',
+  password: 'sabha-runs-first',
+};

@@ -1,0 +1,49 @@
+import {fileURLToPath} from 'node:url';
+import {build, createServer, type InlineConfig, preview} from 'vite';
+
+const CONFIG: InlineConfig = {
+  configFile: fileURLToPath(
+    new URL('../preview/vite.config.ts', import.meta.url),
+  ),
+  logLevel: 'warn',
+  clearScreen: false,
+};
+
+/** The API is served under the preview's own origin, so the server needs no CORS. */
+const listening = (apiUrl: string, port: number) => ({
+  host: '127.0.0.1',
+  port,
+  strictPort: true,
+  proxy: {
+    '/api/': {
+      target: apiUrl,
+      ws: true,
+      rewrite: (path: string) => path.slice('/api'.length),
+    },
+  },
+});
+
+/** From source, with hot reloading. */
+export const servePreview = async (apiUrl: string, port: number) => {
+  const server = await createServer({
+    ...CONFIG,
+    server: {
+      ...listening(apiUrl, port),
+      warmup: {clientFiles: ['./Phone.tsx']},
+    },
+  });
+  return server.listen();
+};
+
+export const buildPreview = async (outDir: string): Promise<void> => {
+  await build({...CONFIG, build: {outDir, emptyOutDir: true}});
+};
+
+export const serveBuiltPreview = (outDir: string, apiUrl: string) =>
+  preview({
+    ...CONFIG,
+    // A phone that closes its socket abruptly is no error.
+    logLevel: 'silent',
+    build: {outDir},
+    preview: listening(apiUrl, 0),
+  });

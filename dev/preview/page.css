@@ -1,0 +1,32 @@
+@font-face {
+  font-family: IBMPlexSansArabic-Regular;
+  src: url('@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSansArabic-SemiBold;
+  src: url('@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold/IBMPlexSansArabic_600SemiBold.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSansArabic-Bold;
+  src: url('@expo-google-fonts/ibm-plex-sans-arabic/700Bold/IBMPlexSansArabic_700Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* react-native-web marks each outermost text and each input like this. */
+.large-text [dir='auto'] {
+  zoom: 1.5;
+}

@@ -1,0 +1,79 @@
+import {clamp} from 'es-toolkit';
+import type {LatLng, MapCamera} from '../../../../app/services/map';
+import {START_LINE} from '../../../simulator/oval.ts';
+
+/** East and south of the oval's start line, in metres there; or pixels from the map's centre. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The point at the map's centre, and the zoom. */
+export interface Viewpoint extends Point {
+  pxPerM: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+const RADIANS = Math.PI / 180;
+const RADIUS_M = 6_371_000 * Math.cos(START_LINE.lat * RADIANS);
+const EDGE_PX = 32;
+
+const mercator = (lat: number) => Math.asinh(Math.tan(lat * RADIANS));
+const withinZoom = (pxPerM: number) => clamp(pxPerM, 1e-5, 4);
+
+export const project = ({lat, lng}: LatLng): Point => ({
+  x: RADIUS_M * (lng - START_LINE.lng) * RADIANS,
+  y: RADIUS_M * (mercator(START_LINE.lat) - mercator(lat)),
+});
+
+export const svgPointsOf = (places: LatLng[]) =>
+  places
+    .map(project)
+    .map(({x, y}) => `${x.toFixed(1)},${y.toFixed(1)}`)
+    .join(' ');
+
+/** Centres the box in the part of the map that the bottom inset leaves in sight. */
+export const fitted = (
+  box: Pick<MapCamera, 'southWest' | 'northEast'>,
+  {width, height}: Size,
+  bottomInsetPx: number,
+): Viewpoint => {
+  const low = project(box.southWest);
+  const high = project(box.northEast);
+  const room = (px: number) => Math.max(px - 2 * EDGE_PX, EDGE_PX);
+  const pxPerM = withinZoom(
+    Math.min(
+      room(width) / (high.x - low.x),
+      room(height - bottomInsetPx) / (low.y - high.y),
+    ),
+  );
+  return {
+    x: (low.x + high.x) / 2,
+    y: (low.y + high.y + bottomInsetPx / pxPerM) / 2,
+    pxPerM,
+  };
+};
+
+export const panned = (from: Viewpoint, byPx: Point): Viewpoint => ({
+  ...from,
+  x: from.x - byPx.x / from.pxPerM,
+  y: from.y - byPx.y / from.pxPerM,
+});
+
+/** Keeps the place under `aboutPx` where it is. */
+export const zoomed = (
+  from: Viewpoint,
+  factor: number,
+  aboutPx: Point,
+): Viewpoint =>
+  panned(
+    {
+      ...panned(from, {x: -aboutPx.x, y: -aboutPx.y}),
+      pxPerM: withinZoom(from.pxPerM * factor),
+    },
+    aboutPx,
+  );
