@@ -2,25 +2,35 @@ import {Module} from '@nestjs/common';
 import {AuthModule} from './auth/auth.module.ts';
 import {SessionsModule} from './auth/sessions.module.ts';
 import {CamelsModule} from './camels/camels.module.ts';
+import {CommandsModule} from './commands/commands.module.ts';
 import {DevicesModule} from './devices/devices.module.ts';
 import {HealthModule} from './health/health.module.ts';
 import {NotesModule} from './notes/notes.module.ts';
+import {PhotosModule} from './photos/photos.module.ts';
 import {PushModule} from './push/push.module.ts';
 import {RacesModule} from './races/races.module.ts';
 import {RoundsModule} from './rounds/rounds.module.ts';
+import {SocketModule} from './socket/socket.module.ts';
+import {SupportModule} from './support/support.module.ts';
+import {UsersModule} from './users/users.module.ts';
 
 @Module({
   imports: [
     // One module for each subject.
     AuthModule,
     CamelsModule,
+    CommandsModule,
     DevicesModule,
     HealthModule,
     NotesModule,
+    PhotosModule,
     PushModule,
     RacesModule,
     RoundsModule,
     SessionsModule,
+    SocketModule,
+    SupportModule,
+    UsersModule,
   ],
 })
 export class ServerModule {}

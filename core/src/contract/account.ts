@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {code, email, id, instant, line, paragraph} from '../input/fields.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
 export const MAX_SUPPORT_LENGTH = 4000;
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_LIFE_MIN = 15;
@@ -18,7 +19,7 @@ const knownPassword = password(1);
 const newPassword = password(MIN_PASSWORD_LENGTH);
 
 const preferences = z.object({
-  displayName: line(60).min(1),
+  displayName: line(MAX_DISPLAY_NAME_LENGTH).min(1),
   language: languageSchema,
   speedUnit: speedUnitSchema,
   notifyRoundStart: z.boolean(),
@@ -45,7 +46,7 @@ export const registrationSchema = z.object({
   email,
   password: newPassword,
   /** Blank or absent: the part of the e-mail before the @. */
-  displayName: line(60).optional(),
+  displayName: line(MAX_DISPLAY_NAME_LENGTH).optional(),
   language: languageSchema.default('en'),
 });
 export type Registration = z.infer<typeof registrationSchema>;

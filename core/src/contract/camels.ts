@@ -60,5 +60,7 @@ export type CamelsQuery = z.infer<typeof camelsQuerySchema>;
 
 export const photoQuerySchema = z.object({
   size: z.enum(['full', 'thumbnail']).default('full'),
+  /** As in `photoUrl`. With the current version, the reply may be cached for good. */
+  v: z.string().optional(),
 });
 export type PhotoQuery = z.infer<typeof photoQuerySchema>;

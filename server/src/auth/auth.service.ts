@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {
+  MAX_DISPLAY_NAME_LENGTH,
   Refusal,
   type Credentials,
   type Registration,
@@ -13,8 +14,11 @@ import {Throttle} from '../platform/throttle.ts';
 import {ONE_ACCOUNT_PER_EMAIL, UserEntity} from '../users/user.entity.ts';
 import {describeUser} from '../users/user.mapper.ts';
 import {ACCOUNT_LIMITS} from './limits.ts';
-import {hashPassword, matchesPassword} from './passwords.ts';
-import {SessionsService} from './sessions.service.ts';
+import {slowHashOf, writeWithPassword} from './passwords.ts';
+import {SessionsService, type Caller} from './sessions.service.ts';
+
+const nameIn = (email: string) =>
+  email.slice(0, Math.min(email.indexOf('@'), MAX_DISPLAY_NAME_LENGTH));
 
 @Injectable()
 export class AuthService {
@@ -35,8 +39,8 @@ export class AuthService {
       createdAt: this.clock.date(),
       editStamps: {},
       email,
-      passwordHash: await hashPassword(password),
-      displayName: displayName || email.slice(0, email.indexOf('@')),
+      passwordHash: await slowHashOf(password),
+      displayName: displayName || nameIn(email),
       language,
       speedUnit: 'kmh',
       notifyRoundStart: true,
@@ -55,18 +59,29 @@ export class AuthService {
     }
   }
 
-  async signIn({email, password}: Credentials): Promise<SignedIn> {
-    const user = await this.database.manager.findOneBy(UserEntity, {email});
-    if (!(await matchesPassword(user?.passwordHash, password)) || !user) {
-      throw new Refusal('wrong_credentials');
-    }
-    return this.admit(this.database.manager, user);
+  signIn({email, password}: Credentials, address: string): Promise<SignedIn> {
+    const {throttle} = this;
+    const limits = ACCOUNT_LIMITS.failedSignIns;
+    const attempt = () =>
+      writeWithPassword(
+        this.database,
+        {account: {email}, password, ifWrong: 'wrong_credentials'},
+        (manager, user) => this.admit(manager, user),
+      );
+    return throttle.countingRefusals(limits.byAddress, address, () =>
+      throttle.countingRefusals(limits.byPair, `${email} ${address}`, () =>
+        throttle.countingRefusals(limits.byAccount, email, attempt),
+      ),
+    );
   }
 
-  private async admit(
-    manager: EntityManager,
-    user: UserEntity,
-  ): Promise<SignedIn> {
+  /** The phone's push token goes with its session. */
+  signOut(caller: Caller): Promise<void> {
+    return this.sessions.revoke(this.database.manager, caller);
+  }
+
+  /** Signs in a user who has proved who they are. */
+  async admit(manager: EntityManager, user: UserEntity): Promise<SignedIn> {
     return {
       token: await this.sessions.open(manager, user.id),
       user: await describeUser(manager, user),

@@ -12,6 +12,7 @@ export class SessionEntity {
   @Column('uuid')
   ownerId!: string;
 
+  @Index('sessions_push_token', {unique: true})
   @Column('text', {nullable: true})
   pushToken!: string | null;
 

@@ -37,6 +37,18 @@ export class SessionsService {
     return caller;
   }
 
+  /** A push token names a phone, so it leaves whichever session had it before. */
+  takePushToken({tokenDigest}: Caller, pushToken: string): Promise<void> {
+    return this.database.transaction(async manager => {
+      await manager.query(
+        `SELECT pg_advisory_xact_lock(hashtext('push token'), hashtext($1))`,
+        [pushToken],
+      );
+      await manager.update(SessionEntity, {pushToken}, {pushToken: null});
+      await manager.update(SessionEntity, {tokenDigest}, {pushToken});
+    });
+  }
+
   /** Revokes the matching sessions, and wakes the owner's sockets so that theirs close. */
   async revoke(
     manager: EntityManager,

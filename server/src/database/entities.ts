@@ -1,9 +1,11 @@
+import {PasswordResetEntity} from '../auth/password-reset.entity.ts';
 import {SessionEntity} from '../auth/session.entity.ts';
 import {CamelEntity} from '../camels/camel.entity.ts';
 import {CommandEntity} from '../commands/command.entity.ts';
 import {DeviceEntity} from '../devices/device.entity.ts';
 import {FittingEntity} from '../devices/fitting.entity.ts';
 import {HardwareEntity} from '../devices/hardware.entity.ts';
+import {QueuedMailEntity} from '../mail/queued-mail.entity.ts';
 import {NoteEntity} from '../notes/note.entity.ts';
 import {PhotoEntity} from '../photos/photo.entity.ts';
 import {ThrottleCountEntity} from '../platform/throttle-count.entity.ts';
@@ -22,9 +24,11 @@ export const ENTITIES = [
   FittingEntity,
   HardwareEntity,
   NoteEntity,
+  PasswordResetEntity,
   PhotoEntity,
   PushFeedEntity,
   PushMessageEntity,
+  QueuedMailEntity,
   RaceEntity,
   RoundEntity,
   SessionEntity,

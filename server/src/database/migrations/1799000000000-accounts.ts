@@ -25,6 +25,14 @@ export class Accounts1799000000000 implements MigrationInterface {
         "createdAt" timestamptz NOT NULL
       );
       CREATE INDEX sessions_owner ON sessions ("ownerId");
+      CREATE UNIQUE INDEX sessions_push_token ON sessions ("pushToken");
+
+      CREATE TABLE password_resets (
+        "ownerId" uuid PRIMARY KEY CONSTRAINT password_resets_owner_fk REFERENCES users ON DELETE CASCADE,
+        "codeHash" text,
+        "expiresAt" timestamptz,
+        "triesLeft" smallint NOT NULL
+      );
 
       CREATE TABLE tombstones (
         "ownerId" uuid CONSTRAINT tombstones_owner_fk REFERENCES users ON DELETE CASCADE,
@@ -42,7 +50,7 @@ export class Accounts1799000000000 implements MigrationInterface {
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(
-      'DROP TABLE throttle_counts, tombstones, sessions, users',
+      'DROP TABLE throttle_counts, tombstones, password_resets, sessions, users',
     );
   }
 }

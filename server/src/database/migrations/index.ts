@@ -2,6 +2,7 @@ import {Accounts1799000000000} from './1799000000000-accounts.ts';
 import {Stable1799000001000} from './1799000001000-stable.ts';
 import {NotesAndPhotos1799000002000} from './1799000002000-notes-and-photos.ts';
 import {Support1799000002100} from './1799000002100-support.ts';
+import {Mail1799000002200} from './1799000002200-mail.ts';
 import {Fittings1799000004000} from './1799000004000-fittings.ts';
 import {Commands1799000004100} from './1799000004100-commands.ts';
 import {Push1799000004200} from './1799000004200-push.ts';
@@ -12,6 +13,7 @@ export const MIGRATIONS = [
   Stable1799000001000,
   NotesAndPhotos1799000002000,
   Support1799000002100,
+  Mail1799000002200,
   Fittings1799000004000,
   Commands1799000004100,
   Push1799000004200,
