@@ -5,7 +5,7 @@ export default defineConfig({
     ssr: true,
     target: 'node20',
     sourcemap: true,
-    rolldownOptions: {input: {main: 'src/main.ts'}},
+    rolldownOptions: {input: {main: 'src/main.ts', admin: 'src/admin.ts'}},
   },
   // core is source, so it goes into the build. Every other package stays in node_modules.
   ssr: {noExternal: ['@midmar/core']},

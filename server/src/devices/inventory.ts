@@ -12,7 +12,9 @@ export interface ProvisionedUnit {
 }
 
 /** How many serials to generate, or the serials themselves as `foldCode` gives them. */
-type Batch = {type: DeviceType} & ({count: number} | {serials: string[]});
+export type Batch = {type: DeviceType} & (
+  {count: number} | {serials: string[]}
+);
 
 /** Adds units to the inventory: all of them, or none if a serial is already there. */
 export const provisionUnits = async (
