@@ -36,9 +36,16 @@ export const clientOf = (
 };
 
 /** Registers a new owner. `editingAt` gives their API as a phone replaying an edit made at that time. */
-export const signUpAt = async (url: string) => {
+export const signUpAt = async (
+  url: string,
+  headers?: Record<string, string>,
+) => {
   const email = `${randomUUID()}@example.com`;
-  const {token, user} = await clientOf(url).api.auth.register({
+  const {token, user} = await clientOf(
+    url,
+    undefined,
+    headers,
+  ).api.auth.register({
     email,
     password: TEST_PASSWORD,
   });
