@@ -8,7 +8,8 @@ module.exports = mergeConfig(defaults, {
   // core and the hoisted packages are in the workspace root.
   watchFolders: [path.resolve(__dirname, '..')],
   transformer: {
-    babelTransformerPath: require.resolve('react-native-svg-transformer/react-native'),
+    babelTransformerPath:
+      require.resolve('react-native-svg-transformer/react-native'),
   },
   resolver: {
     assetExts: assetExts.filter(extension => extension !== 'svg'),

@@ -1,0 +1,97 @@
+import {cpSync, mkdtempSync, rmSync, symlinkSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {expect, onTestFinished, test} from 'vitest';
+import {DEMO_LOGIN} from '../demo/login.ts';
+import {checkAndroid} from '../phoneChecks/android.ts';
+import {findLeaks} from '../phoneChecks/bundle.ts';
+import {checkIos} from '../phoneChecks/ios.ts';
+import {APP, readText, ROOT} from '../phoneChecks/tools.ts';
+
+const spoiled = (platform, file, from, to) => {
+  const root = mkdtempSync(path.join(tmpdir(), 'midmar-project-'));
+  onTestFinished(() => rmSync(root, {recursive: true}));
+  symlinkSync(path.join(ROOT, 'node_modules'), path.join(root, 'node_modules'));
+  for (const name of [platform, 'package.json']) {
+    cpSync(path.join(APP, name), path.join(root, 'app', name), {
+      recursive: true,
+      filter: source => !/\/(Pods|build|\.cxx|\.gradle)$/.test(source),
+    });
+  }
+  const project = path.join(root, 'app', platform);
+  writeFileSync(
+    path.join(project, file),
+    readText(project, file).replace(from, to),
+  );
+  return project;
+};
+
+test('a Gradle path that ignores hoisting is found', () => {
+  const project = spoiled('android', 'settings.gradle', '../../', '../');
+  expect(checkAndroid(project, [])).toEqual([
+    expect.stringContaining('gradle-plugin does not exist'),
+  ]);
+});
+
+test('a permission that a library slips in is found', () => {
+  const project = spoiled(
+    'android',
+    'app/src/main/AndroidManifest.xml',
+    /.*READ_EXTERNAL.*/,
+    '',
+  );
+  const name = 'react-native-blob-util';
+  const root = path.join(ROOT, 'node_modules', name);
+  expect(checkAndroid(project, [{name, root}])).toEqual([
+    expect.stringContaining('READ_EXTERNAL_STORAGE'),
+  ]);
+});
+
+test.each([
+  ['Podfile', 'setup.rb', 'gone.rb', 'gone.rb does not exist'],
+  [
+    'Midmar.xcodeproj/project.pbxproj',
+    '/700Bold/',
+    '/Bold/',
+    'Bold.ttf does not exist',
+  ],
+  [
+    'Midmar.xcodeproj/project.pbxproj',
+    /MARKETING_VERSION = .*/,
+    'MARKETING_VERSION = 0.0.1;',
+    'is 0.0.1',
+  ],
+  [
+    'Midmar/Info.plist',
+    '700Bold',
+    '100Thin',
+    "not among the project's resources",
+  ],
+  [
+    'Midmar/ar.lproj/InfoPlist.strings',
+    /.*NSCamera.*/,
+    '',
+    'lacks NSCameraUsageDescription',
+  ],
+])('a fault in %s is found (%s)', (file, from, to, problem) => {
+  expect(checkIos(spoiled('ios', file, from, to))).toEqual([
+    expect.stringContaining(problem),
+  ]);
+});
+
+test('dev code and the test login are found in a bundle', () => {
+  const sources = [
+    'app/App.tsx',
+    'node_modules/x/dev/a.js',
+    'dev/demo/login.ts',
+  ].map(file => path.join(ROOT, file));
+  expect(
+    findLeaks({
+      code: `a="${DEMO_LOGIN.password}"`,
+      sourceMap: JSON.stringify({sources: ['__prelude__', ...sources]}),
+    }),
+  ).toEqual([
+    'The bundle holds dev/demo/login.ts.',
+    "The bundle holds the test login's password.",
+  ]);
+});
