@@ -37,6 +37,11 @@ export default defineConfig(
         'error',
         {ignoreArrowShorthand: true},
       ],
+      // React Navigation learns the app's routes from such an interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        {allowWithName: '^RootNavigator$'},
+      ],
       '@typescript-eslint/no-extraneous-class': [
         'error',
         {allowWithDecorator: true},

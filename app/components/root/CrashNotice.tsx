@@ -1,0 +1,19 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {FallbackProps} from 'react-error-boundary';
+import {useTranslation} from 'react-i18next';
+import Button from '../shared/Button';
+import EmptyState from '../shared/EmptyState';
+
+const CrashNotice = ({resetErrorBoundary}: FallbackProps) => {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title={t('common.crash.title')}
+      body={t('common.crash.body')}>
+      <Button title={t('common.crash.action')} onPress={resetErrorBoundary} />
+    </EmptyState>
+  );
+};
+
+export default CrashNotice;

@@ -1,0 +1,44 @@
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {useProblemText} from '../../utils/useSchemaForm';
+import TextField, {type TextFieldProps} from './TextField';
+
+interface FormFieldProps<
+  Typed extends FieldValues,
+  Clean,
+> extends TextFieldProps {
+  control: Control<Typed, unknown, Clean>;
+  name: FieldPath<Typed>;
+}
+
+/** A `TextField` bound to one value of a `useSchemaForm`. */
+const FormField = <Typed extends FieldValues, Clean>({
+  control,
+  name,
+  error,
+  ...input
+}: FormFieldProps<Typed, Clean>) => {
+  const {
+    field: {ref, value, onChange, onBlur},
+    fieldState,
+  } = useController({control, name});
+  // A number field holds a number or null until it is typed in.
+  const held = value as string | number | null | undefined;
+  const problem = useProblemText(input.label, fieldState.error);
+  return (
+    <TextField
+      ref={ref}
+      value={String(held ?? '')}
+      error={problem ?? error}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...input}
+    />
+  );
+};
+
+export default FormField;

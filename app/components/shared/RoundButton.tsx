@@ -1,0 +1,82 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
+import {palette, radius, shadows, space} from '../../assets/theme';
+import Spinner from './Spinner';
+import Touchable from './Touchable';
+import Txt from './Txt';
+
+interface RoundButtonProps {
+  title: string;
+  onPress: () => void;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+const SIZE_DP = 136;
+
+const pulse: CSSAnimationProperties = {
+  animationName: {
+    from: {opacity: 0.35, transform: [{scale: 1}]},
+    to: {opacity: 0, transform: [{scale: 1.24}]},
+  },
+  animationDuration: 1800,
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-out',
+};
+
+/** A screen's one big action. Only the halo pulses, so the target holds still in a moving car. */
+const RoundButton = ({
+  title,
+  onPress,
+  busy = false,
+  disabled = false,
+}: RoundButtonProps) => {
+  const reducedMotion = useReducedMotion();
+  const ready = !busy && !disabled;
+  return (
+    <View style={styles.frame}>
+      {ready && !reducedMotion && (
+        <Animated.View style={[styles.disc, styles.halo, pulse]} />
+      )}
+      <Touchable
+        aria-label={title}
+        aria-busy={busy}
+        disabled={!ready}
+        onPress={onPress}
+        style={[styles.disc, styles.button]}>
+        {busy ? (
+          <Spinner color="white" size="large" />
+        ) : (
+          <Txt
+            variant="title"
+            color="white"
+            centered
+            maxFontSizeMultiplier={1.2}>
+            {title}
+          </Txt>
+        )}
+      </Touchable>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {alignSelf: 'center', margin: space.lg},
+  disc: {
+    width: SIZE_DP,
+    height: SIZE_DP,
+    borderRadius: radius.round,
+    backgroundColor: palette.blue,
+  },
+  halo: {position: 'absolute', pointerEvents: 'none'},
+  button: {
+    justifyContent: 'center',
+    padding: space.lg,
+    boxShadow: shadows.raised,
+  },
+});
+
+export default RoundButton;

@@ -1,0 +1,59 @@
+import type {ArabicOf} from '../arabicOf';
+import english from '../en/account';
+
+export default {
+  tagline: 'كل مطية وكل شوط، لحظة بلحظة',
+  languageNames: english.languageNames,
+  email: 'البريد الإلكتروني',
+  password: 'كلمة المرور',
+  newPassword: 'كلمة المرور الجديدة',
+  passwordHint: '{{limit}} أحرف على الأقل',
+  displayName: 'الاسم الظاهر',
+  rename: 'تغيير اسمك',
+  signIn: {
+    action: 'تسجيل الدخول',
+    forgot: 'نسيت كلمة المرور؟',
+    newHere: 'جديد هنا؟',
+    register: 'أنشئ حسابًا مجانيًا',
+  },
+  register: {
+    title: 'إنشاء حساب',
+    subtitle: 'مجاني، لأي عدد من الهجن',
+    name: 'اسمك (اختياري)',
+  },
+  reset: {
+    title: 'استعادة كلمة المرور',
+    intro: 'أدخل بريد حسابك وسنرسل إليك رمزًا.',
+    send: 'إرسال الرمز',
+    sent: 'إن كان للبريد {{email}} حساب فالرمز في طريقه إليه. يصلح مرة واحدة خلال {{minutes}} دقيقة.',
+    code: 'الرمز المرسل إلى بريدك',
+    action: 'تعيين كلمة المرور والدخول',
+    again: 'طلب رمز جديد',
+  },
+  changePassword: {
+    title: 'تغيير كلمة المرور',
+    current: 'كلمة المرور الحالية',
+    effect: 'سيُسجَّل خروجك من هواتفك الأخرى.',
+    done: 'تم تغيير كلمة المرور',
+    doneBody: 'سُجِّل خروجك من هواتفك الأخرى.',
+  },
+  erase: {
+    title: 'حذف الحساب',
+    warning:
+      'سيمحو هذا هجنك وصورك وملاحظاتك وسباقاتك ونتائجك نهائيًا، ويتيح أجهزتك لحساب آخر. لا يمكن التراجع عنه.',
+    confirmTitle: 'محو كل شيء؟',
+    confirmBody: 'سيُمحى الحساب {{email}} وكل سجلاته نهائيًا.',
+    confirm: 'محو كل شيء',
+  },
+  support: {
+    title: 'مراسلة الدعم',
+    subtitle: 'نرد عليك على {{email}}',
+    message: 'الرسالة',
+    hint: 'اذكر ما حدث ومتى. وإن تعلّق الأمر بجهاز فاذكر رقمه التسلسلي.',
+    send: 'إرسال',
+    sent: 'أُرسلت رسالتك',
+    sentBody: 'شكرًا لك. سنرد عليك بالبريد الإلكتروني.',
+    waiting: 'حُفظت رسالتك',
+    waitingBody: 'ستُرسل فور الاتصال بالخادم.',
+  },
+} satisfies ArabicOf<typeof english>;

@@ -1,0 +1,37 @@
+import type {Failure} from '../../models/failure';
+
+export default {
+  offline: 'This needs a connection. Try again when you have signal.',
+  timeout: 'The server took too long to answer. Try again.',
+  storage_failed:
+    'The phone could not save this. Free some space and try again.',
+  invalid_input: 'The server did not accept what was entered.',
+  wrong_reset_code: 'The code is wrong or has expired',
+  not_an_image: 'That file is not a photo. Choose a JPEG, PNG or WebP image.',
+  too_many_pixels: 'That photo has too many pixels. Choose a smaller one.',
+  not_for_this_device: 'This type of device does not take that.',
+  unauthorized: 'You have been signed out. Sign in again.',
+  wrong_credentials: 'Wrong e-mail or password',
+  wrong_password: 'Wrong password',
+  not_found:
+    'This no longer exists. It may have been deleted on another phone.',
+  device_not_found: 'Device not found',
+  email_taken: 'An account with this e-mail already exists',
+  device_taken: 'Device registered to another account',
+  device_in_live_round: 'The device is in a live round. End the round first.',
+  camel_in_live_round: 'The camel is in a live round. End the round first.',
+  camels_without_device: 'No device is fitted to {{camels}}.',
+  round_has_no_camels: 'Add at least one camel to the round.',
+  another_round_live: 'Another round is live. End it first.',
+  round_not_draft: 'The round has already started, so it cannot change.',
+  round_not_live: 'The round has not started.',
+  round_not_finished: 'The round has not finished.',
+  race_has_results: 'A race with a live or finished round cannot be deleted.',
+  run_already_saved: 'This run is already saved in a round.',
+  trigger_too_soon: 'The whip interval has not passed. Wait {{wait}}.',
+  too_large: 'That is too large to send. A photo can be 2 MB at most.',
+  unsupported_media_type: 'The server does not take this kind of file.',
+  too_many_requests: 'Too many tries. Wait {{wait}} and try again.',
+  internal: 'Something went wrong on the server. Try again.',
+  unavailable: 'The server is busy. Try again in a moment.',
+} satisfies Record<Failure['code'], string>;

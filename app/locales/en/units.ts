@@ -1,0 +1,15 @@
+export default {
+  kmh: 'km/h',
+  ms: 'm/s',
+  m: 'm',
+  km: 'km',
+  s: 's',
+  min: 'min',
+  h: 'h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  ago: '{{span}} ago',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  listSeparator: ', ',
+};

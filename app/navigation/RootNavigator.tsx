@@ -1,0 +1,74 @@
+import {PortalProvider} from '@gorhom/portal';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {palette} from '../assets/theme';
+import {useFormat} from '../context/FormatContext';
+import {useAppSelector} from '../redux/hooks';
+import {selectIsRestored, selectUser} from '../redux/selectors';
+import ChangePasswordScreen from '../screens/ChangePasswordScreen';
+import DeleteAccountScreen from '../screens/DeleteAccountScreen';
+import LaunchScreen from '../screens/LaunchScreen';
+import RegisterScreen from '../screens/RegisterScreen';
+import ResetPasswordScreen from '../screens/ResetPasswordScreen';
+import SignInScreen from '../screens/SignInScreen';
+import SupportScreen from '../screens/SupportScreen';
+import UnsentEditsScreen from '../screens/UnsentEditsScreen';
+import {rootNavigator, Stack} from './routes';
+import TabNavigator from './TabNavigator';
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.teal,
+    background: palette.ground,
+    border: palette.divider,
+  },
+};
+
+const RootNavigator = () => {
+  const {direction} = useFormat();
+  const restored = useAppSelector(selectIsRestored);
+  const signedIn = useAppSelector(state => selectUser(state) !== null);
+
+  if (!restored) {
+    return <LaunchScreen />;
+  }
+  return (
+    <NavigationContainer
+      ref={rootNavigator}
+      direction={direction}
+      theme={theme}
+      documentTitle={{enabled: false}}>
+      <PortalProvider>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {signedIn ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen
+                name="ChangePassword"
+                component={ChangePasswordScreen}
+              />
+              <Stack.Screen
+                name="DeleteAccount"
+                component={DeleteAccountScreen}
+              />
+              <Stack.Screen name="Support" component={SupportScreen} />
+              <Stack.Screen name="UnsentEdits" component={UnsentEditsScreen} />
+            </>
+          ) : (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="Register" component={RegisterScreen} />
+              <Stack.Screen
+                name="ResetPassword"
+                component={ResetPasswordScreen}
+              />
+            </>
+          )}
+        </Stack.Navigator>
+      </PortalProvider>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,16 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import SettingsScreen from '../screens/SettingsScreen';
+import type {TabRoutes} from './routes';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TabNavigator = () => (
+  <Tab.Navigator
+    tabBar={bar => <TabBar {...bar} />}
+    screenOptions={{headerShown: false}}>
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);
+
+export default TabNavigator;

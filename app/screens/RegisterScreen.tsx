@@ -1,0 +1,61 @@
+import {MIN_PASSWORD_LENGTH, registrationSchema} from '@midmar/core';
+import {useTranslation} from 'react-i18next';
+import Card from '../components/shared/Card';
+import FormField from '../components/shared/FormField';
+import Screen from '../components/shared/Screen';
+import ScrollBody from '../components/shared/ScrollBody';
+import SubmitButton from '../components/shared/SubmitButton';
+import {
+  emailInput,
+  newPasswordInput,
+} from '../components/signIn/credentialInputs';
+import {useFormat} from '../context/FormatContext';
+import type {ScreenProps} from '../navigation/routes';
+import {register} from '../redux/actions/session';
+import {useAppDispatch} from '../redux/hooks';
+import {useSchemaForm} from '../utils/useSchemaForm';
+
+const RegisterScreen = ({route}: ScreenProps<'Register'>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {language} = useFormat();
+  const {form, submit} = useSchemaForm(
+    registrationSchema,
+    {displayName: '', email: route.params.email, password: '', language},
+    registration => dispatch(register(registration)),
+  );
+
+  return (
+    <Screen
+      title={t('account.register.title')}
+      subtitle={t('account.register.subtitle')}>
+      <ScrollBody>
+        <Card>
+          <FormField
+            control={form.control}
+            name="displayName"
+            label={t('account.register.name')}
+            autoComplete="name"
+          />
+          <FormField
+            control={form.control}
+            name="email"
+            label={t('account.email')}
+            {...emailInput}
+          />
+          <FormField
+            control={form.control}
+            name="password"
+            label={t('account.password')}
+            hint={t('account.passwordHint', {limit: MIN_PASSWORD_LENGTH})}
+            onSubmitEditing={submit.run}
+            {...newPasswordInput}
+          />
+          <SubmitButton title={t('account.register.title')} action={submit} />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default RegisterScreen;

@@ -1,0 +1,10 @@
+import type {Language} from '@midmar/core';
+
+const OTHER_SCRIPT: Record<Language, RegExp> = {
+  en: /[\u0621-\u064a]/,
+  ar: /[a-z]/i,
+};
+
+/** Isolates text in the other script, so that it does not pull nearby words and digits out of order. */
+export const embedIn = (language: Language, text: string): string =>
+  OTHER_SCRIPT[language].test(text) ? `\u2068${text}\u2069` : text;

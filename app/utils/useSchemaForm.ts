@@ -1,0 +1,58 @@
+import {checkInput, fieldProblemSchema, type FieldProblem} from '@midmar/core';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldError,
+  type FieldErrors,
+  type FieldValues,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {ZodType} from 'zod';
+import {useAction} from './useAction';
+
+/** A problem as the form holds it: untranslated, so that it follows a change of language. */
+export const fieldErrorOf = ({problem, limit}: FieldProblem): FieldError => ({
+  type: problem,
+  message: String(limit ?? ''),
+});
+
+export const useProblemText = (
+  label: string,
+  error?: Partial<Pick<FieldError, 'type' | 'message'>>,
+): string | undefined => {
+  const {t} = useTranslation();
+  return (
+    error &&
+    t(`problems.${fieldProblemSchema.shape.problem.parse(error.type)}`, {
+      label,
+      limit: error.message,
+    })
+  );
+};
+
+/** A form checked by the schema that the server uses. `submit` hands the cleaned values to `onValid`. */
+export const useSchemaForm = <Typed extends FieldValues, Clean>(
+  schema: ZodType<Clean, Typed>,
+  defaultValues: DefaultValues<NoInfer<Typed>>,
+  onValid: (values: Clean) => unknown,
+) => {
+  const form = useForm<Typed, unknown, Clean>({
+    defaultValues,
+    resolver: typed => {
+      const checked = checkInput(schema, typed);
+      if (checked.ok) {
+        return {values: checked.value, errors: {}};
+      }
+      // Reversed, so that a field keeps its first problem.
+      const errors = checked.fields
+        .reverse()
+        .map(problem => [problem.field, fieldErrorOf(problem)]);
+      return {
+        values: {},
+        errors: Object.fromEntries(errors) as FieldErrors<Typed>,
+      };
+    },
+  });
+  const submit = useAction(() => form.handleSubmit(onValid)());
+  return {form, submit};
+};
