@@ -5,10 +5,13 @@ import {CamelsModule} from './camels/camels.module.ts';
 import {CommandsModule} from './commands/commands.module.ts';
 import {DevicesModule} from './devices/devices.module.ts';
 import {HealthModule} from './health/health.module.ts';
+import {IngestModule} from './ingest/ingest.module.ts';
+import {LiveModule} from './live/live.module.ts';
 import {NotesModule} from './notes/notes.module.ts';
 import {PhotosModule} from './photos/photos.module.ts';
 import {PushModule} from './push/push.module.ts';
 import {RacesModule} from './races/races.module.ts';
+import {ResultsModule} from './results/results.module.ts';
 import {RoundsModule} from './rounds/rounds.module.ts';
 import {SocketModule} from './socket/socket.module.ts';
 import {SupportModule} from './support/support.module.ts';
@@ -22,10 +25,13 @@ import {UsersModule} from './users/users.module.ts';
     CommandsModule,
     DevicesModule,
     HealthModule,
+    IngestModule,
+    LiveModule,
     NotesModule,
     PhotosModule,
     PushModule,
     RacesModule,
+    ResultsModule,
     RoundsModule,
     SessionsModule,
     SocketModule,

@@ -3,6 +3,9 @@ import {id, wholeNumber} from '../input/fields.ts';
 import {deviceCommandSchema} from './commands.ts';
 
 export const MAX_FIXES_PER_REPORT = 1000;
+export const MAX_REPORTS_PER_S = 10;
+export const MAX_REPORT_BURST = 30;
+const MAX_ACKS_PER_REPORT = 100;
 export const MAX_COMMAND_WAIT_S = 50;
 
 /** One entry of a report's `fixes`. */
@@ -20,10 +23,14 @@ export const deviceReportSchema = z.object({
     .array(z.unknown().describe('{t, lat, lng, speedMs?}'))
     .max(MAX_FIXES_PER_REPORT)
     .default([]),
-  batteryPct: z.number().min(0).max(100).nullish(),
+  // A refusal would be resent for ever, so a bad reading or ack is only left out.
+  batteryPct: z.number().min(0).max(100).nullable().catch(null).optional(),
   acks: z
-    .array(z.object({id, ok: z.boolean()}))
-    .max(100)
+    .array(z.object({id, ok: z.boolean()}).nullable().catch(null))
+    .catch([])
+    .transform(acks =>
+      acks.filter(ack => ack !== null).slice(-MAX_ACKS_PER_REPORT),
+    )
     .default([]),
 });
 export type DeviceReport = z.infer<typeof deviceReportSchema>;

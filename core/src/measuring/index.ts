@@ -10,6 +10,7 @@ export {
 export {
   type Fix,
   FIX_LOG_DAYS,
+  inTimeOrder,
   metresBetween,
   type Place,
   readFix,
@@ -34,4 +35,5 @@ export {
   type StandingFigures,
   standingOf,
 } from './standing.ts';
+export {trailLengthOf} from './trace.ts';
 export type {TrailPoint} from './trail.ts';

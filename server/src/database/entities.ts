@@ -5,6 +5,10 @@ import {CommandEntity} from '../commands/command.entity.ts';
 import {DeviceEntity} from '../devices/device.entity.ts';
 import {FittingEntity} from '../devices/fitting.entity.ts';
 import {HardwareEntity} from '../devices/hardware.entity.ts';
+import {FixSourceEntity} from '../fix-log/fix-source.entity.ts';
+import {FixEntity} from '../fix-log/fix.entity.ts';
+import {RoundEntryEntity} from '../live/round-entry.entity.ts';
+import {RoundPointEntity} from '../live/round-point.entity.ts';
 import {QueuedMailEntity} from '../mail/queued-mail.entity.ts';
 import {NoteEntity} from '../notes/note.entity.ts';
 import {PhotoEntity} from '../photos/photo.entity.ts';
@@ -13,6 +17,7 @@ import {PushFeedEntity} from '../push/push-feed.entity.ts';
 import {PushMessageEntity} from '../push/push-message.entity.ts';
 import {RaceEntity} from '../races/race.entity.ts';
 import {TombstoneEntity} from '../records/tombstone.entity.ts';
+import {ResultEntity} from '../results/result.entity.ts';
 import {RoundEntity} from '../rounds/round.entity.ts';
 import {SupportMessageEntity} from '../support/support-message.entity.ts';
 import {UserEntity} from '../users/user.entity.ts';
@@ -22,6 +27,8 @@ export const ENTITIES = [
   CommandEntity,
   DeviceEntity,
   FittingEntity,
+  FixEntity,
+  FixSourceEntity,
   HardwareEntity,
   NoteEntity,
   PasswordResetEntity,
@@ -30,7 +37,10 @@ export const ENTITIES = [
   PushMessageEntity,
   QueuedMailEntity,
   RaceEntity,
+  ResultEntity,
   RoundEntity,
+  RoundEntryEntity,
+  RoundPointEntity,
   SessionEntity,
   SupportMessageEntity,
   ThrottleCountEntity,

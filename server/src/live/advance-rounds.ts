@@ -1,0 +1,70 @@
+import {advanceRun, remeasureRun, type Fix} from '@midmar/core';
+import {uniq} from 'es-toolkit';
+import type {EntityManager} from 'typeorm';
+import {wake} from '../platform/wakeups.ts';
+import type {Announcement} from '../push/announcer.ts';
+import {awaitsNothing, loadLog, type Entry} from './entries.ts';
+import {finishIfDone} from './finish-round.ts';
+import {saveRuns, type RunChange} from './save-runs.ts';
+import {nudgeOf, type StartedRound} from './started-round.ts';
+
+/** A camel in a locked live round. Those of one round share one `round` object. */
+export interface Runner {
+  round: StartedRound;
+  entry: Entry;
+}
+
+type HeardRunner = Runner & {fixes: Fix[]};
+
+export const roundsOf = (runners: Runner[]): StartedRound[] =>
+  uniq(runners.map(({round}) => round));
+
+const remeasure = async (manager: EntityManager, late: HeardRunner[]) => {
+  const changes: RunChange[] = [];
+  for (const round of roundsOf(late)) {
+    const runners = late.filter(runner => runner.round === round);
+    const entries = runners.map(({entry}) => entry);
+    const fixesOf = await loadLog(manager, round, entries);
+    for (const {entry, fixes} of runners) {
+      const update = remeasureRun(entry.state, fixes, round, fixesOf(entry));
+      changes.push({round, entry, update});
+    }
+  }
+  return changes;
+};
+
+const endsItsWait = ({round, entry, update}: RunChange) =>
+  awaitsNothing(update.state, round) && !awaitsNothing(entry.state, round);
+
+/** Moves each camel on by its device's newly logged fixes. Gives what to announce. */
+export const advanceRounds = async (
+  manager: EntityManager,
+  runners: Runner[],
+  fixesByDevice: Map<string, Fix[]>,
+  now: number,
+): Promise<Announcement[]> => {
+  const changes: RunChange[] = [];
+  const late: HeardRunner[] = [];
+  for (const {round, entry} of runners) {
+    const fixes = fixesByDevice.get(entry.deviceId);
+    if (fixes) {
+      const update = advanceRun(entry.state, fixes, round);
+      if (update === 'late') {
+        late.push({round, entry, fixes});
+      } else {
+        changes.push({round, entry, update});
+      }
+    }
+  }
+  changes.push(...(await remeasure(manager, late)));
+  await saveRuns(manager, changes);
+  await wake(
+    manager,
+    roundsOf(changes).map(round => nudgeOf('feed', round)),
+  );
+  const events: Announcement[] = [];
+  for (const round of roundsOf(changes.filter(endsItsWait))) {
+    events.push(...(await finishIfDone(manager, round, now)));
+  }
+  return events;
+};
