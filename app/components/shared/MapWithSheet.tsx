@@ -1,0 +1,85 @@
+import {useMemo, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {palette, space, TOUCH_DP} from '../../assets/theme';
+import {useServices} from '../../context/ServicesContext';
+import type {MapViewProps} from '../../services/map';
+import SlidingSheet, {type SheetStop} from './SlidingSheet';
+
+interface MapWithSheetProps {
+  map: Omit<MapViewProps, 'bottomInsetDp'>;
+  /** Floating `IconButton`s, in the map's top corner. */
+  controls?: ReactNode;
+  /** Fills the sheet: a list or a scroll view. */
+  children: ReactNode;
+  /** Stays in view under the sheet, clear of the home bar. */
+  footer?: ReactNode;
+  /** How much of the map the sheet covers at first, from 0 to 1. */
+  restingShare?: number;
+}
+
+const LOWERED_DP = 112;
+
+/** A map under a sheet of figures that can be raised and lowered. */
+const MapWithSheet = ({
+  map: {camera, ...map},
+  controls,
+  children,
+  footer,
+  restingShare = 0.56,
+}: MapWithSheetProps) => {
+  const {MapView} = useServices();
+  const {bottom} = useSafeAreaInsets();
+  const [roomDp, setRoomDp] = useState(0);
+  const [stop, setStop] = useState<SheetStop>('resting');
+
+  const restingDp = Math.round(roomDp * restingShare);
+  const heightsDp = {
+    lowered: Math.min(LOWERED_DP + (footer ? 0 : bottom), restingDp),
+    resting: restingDp,
+    raised: Math.max(roomDp - TOUCH_DP / 2, restingDp),
+  };
+  const bottomInsetDp = Math.min(heightsDp[stop], restingDp);
+  // A new camera makes the map fit what the sheet now leaves in view.
+  const view = useMemo(
+    () => ({camera: camera && {...camera}, bottomInsetDp}),
+    [camera, bottomInsetDp],
+  );
+
+  return (
+    <>
+      <View
+        style={styles.room}
+        onLayout={({nativeEvent: {layout}}) =>
+          // A screen that is out of sight has no size, and keeps its last.
+          setRoomDp(last => layout.height || last)
+        }>
+        <MapView {...map} {...view} />
+        <View style={styles.controls}>{controls}</View>
+        <SlidingSheet heightsDp={heightsDp} stop={stop} onStop={setStop}>
+          {children}
+        </SlidingSheet>
+      </View>
+      {Boolean(footer) && (
+        <View style={[styles.footer, {paddingBottom: bottom + space.md}]}>
+          {footer}
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  room: {flex: 1, overflow: 'hidden', backgroundColor: palette.sand},
+  controls: {position: 'absolute', top: space.md, end: space.md, gap: space.sm},
+  footer: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.white,
+  },
+});
+
+export default MapWithSheet;
