@@ -8,6 +8,7 @@ import {HealthModule} from './health/health.module.ts';
 import {IngestModule} from './ingest/ingest.module.ts';
 import {LiveModule} from './live/live.module.ts';
 import {NotesModule} from './notes/notes.module.ts';
+import {OsmAndModule} from './osmand/osmand.module.ts';
 import {PhotosModule} from './photos/photos.module.ts';
 import {PushModule} from './push/push.module.ts';
 import {RacesModule} from './races/races.module.ts';
@@ -28,6 +29,7 @@ import {UsersModule} from './users/users.module.ts';
     IngestModule,
     LiveModule,
     NotesModule,
+    OsmAndModule,
     PhotosModule,
     PushModule,
     RacesModule,

@@ -1,6 +1,11 @@
 import {Module} from '@nestjs/common';
+import {LiveModule} from '../live/live.module.ts';
 import {DevicesController} from './devices.controller.ts';
 import {DevicesService} from './devices.service.ts';
 
-@Module({controllers: [DevicesController], providers: [DevicesService]})
+@Module({
+  imports: [LiveModule],
+  controllers: [DevicesController],
+  providers: [DevicesService],
+})
 export class DevicesModule {}

@@ -8,9 +8,11 @@ import {
   type NewPhoneTracker,
   type PhoneTracker,
 } from '@midmar/core';
+import {Mutex} from 'es-toolkit';
 import {DataSource, type EntityManager} from 'typeorm';
 import {CamelEntity} from '../camels/camel.entity.ts';
 import {changeSettings} from '../commands/issue-command.ts';
+import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {Clock} from '../platform/clock.ts';
 import {Throttle, type RateLimit} from '../platform/throttle.ts';
 import {applyEdit} from '../records/apply-edit.ts';
@@ -34,10 +36,13 @@ const names = new Intl.Collator('en', {numeric: true});
 
 @Injectable()
 export class DevicesService {
+  private readonly claimTurns = new Map<string, Mutex>();
+
   constructor(
     private readonly database: DataSource,
     private readonly clock: Clock,
     private readonly throttle: Throttle,
+    private readonly deadlines: RoundDeadlines,
   ) {}
 
   async list(ownerId: string): Promise<Device[]> {
@@ -57,14 +62,25 @@ export class DevicesService {
     );
   }
 
-  claim(ownerId: string, claim: DeviceClaim): Promise<Device> {
-    return this.throttle.countingRefusals(FAILED_CLAIMS, ownerId, () =>
-      writeAsOwner(this.database, ownerId, async manager =>
-        this.present(
-          await claimUnit(manager, ownerId, claim, this.clock.date()),
+  /** An owner's claims take turns, or a whole stable claimed at once would count as that many guesses. */
+  async claim(ownerId: string, claim: DeviceClaim): Promise<Device> {
+    const turn = this.claimTurns.get(ownerId) ?? new Mutex();
+    this.claimTurns.set(ownerId, turn);
+    await turn.acquire();
+    try {
+      return await this.throttle.countingRefusals(FAILED_CLAIMS, ownerId, () =>
+        writeAsOwner(this.database, ownerId, async manager =>
+          this.present(
+            await claimUnit(manager, ownerId, claim, this.clock.date()),
+          ),
         ),
-      ),
-    );
+      );
+    } finally {
+      turn.release();
+      if (!turn.isLocked) {
+        this.claimTurns.delete(ownerId);
+      }
+    }
   }
 
   addPhone(ownerId: string, phone: NewPhoneTracker): Promise<PhoneTracker> {
@@ -96,6 +112,7 @@ export class DevicesService {
     {displayName, camelId, settings}: DeviceChanges,
     time: EditTime,
   ): Promise<Device> {
+    await this.deadlines.settle(ownerId);
     return writeAsOwner(this.database, ownerId, async manager => {
       const pair = {deviceId: id, camelId: camelId ?? null};
       await lockPair(manager, ownerId, pair);
@@ -118,6 +135,7 @@ export class DevicesService {
   }
 
   async remove(ownerId: string, id: string): Promise<void> {
+    await this.deadlines.settle(ownerId);
     await writeAsOwner(this.database, ownerId, async manager => {
       if (!(await isBuried(manager, ownerId, id))) {
         const device = await findOwned(manager, DeviceEntity, ownerId, id);
