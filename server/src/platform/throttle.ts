@@ -56,18 +56,22 @@ export class Throttle {
     }
   }
 
-  /** Counts an attempt only if it is refused. It pays first, so parallel guesses cannot outrun the count. */
+  /**
+   * Counts an attempt only if it is made and refused. It pays first, so parallel
+   * guesses cannot outrun the count, and is paid back if a limit turns it away.
+   */
   async countingRefusals<T>(
     limit: RateLimit,
     subject: string,
     attempt: () => Promise<T>,
   ): Promise<T> {
-    await this.spend(limit, subject);
     let refused = false;
     try {
+      await this.spend(limit, subject);
       return await attempt();
     } catch (error) {
-      refused = error instanceof Refusal;
+      refused =
+        error instanceof Refusal && error.body.code !== 'too_many_requests';
       throw error;
     } finally {
       if (!refused) {
