@@ -6,9 +6,15 @@ const isPrintable = (text: string) =>
   !/\p{Cc}/u.test(text.replace(/[\n\t]/g, ''));
 const printable = z.refine<string>(isPrintable, failsAs('control_character'));
 
+/** Half an emoji, as a length limit leaves it, has no form in UTF-8. */
+const LONE_SURROGATE =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
 /** Text that shows nothing, such as a lone direction mark, counts as empty. */
 const tidy = (text: string) =>
-  foldTyping(text) === '' ? '' : text.normalize().trim();
+  foldTyping(text) === ''
+    ? ''
+    : text.replace(LONE_SURROGATE, '\ufffd').normalize().trim();
 
 export const id = z.uuid().toLowerCase();
 export const instant = z.iso.datetime({offset: true});
