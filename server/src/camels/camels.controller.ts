@@ -1,6 +1,7 @@
 import {
   Body,
   Controller,
+  Delete,
   Get,
   HttpStatus,
   Post,
@@ -19,7 +20,7 @@ import {
   type NewCamel,
 } from '@midmar/core';
 import {OwnerId} from '../auth/access.ts';
-import {EditedAt, PathId, Replies} from '../http/decorators.ts';
+import {EditedAt, PathId, Replies, RepliesEmpty} from '../http/decorators.ts';
 import {CamelsService} from './camels.service.ts';
 
 @Controller('camels')
@@ -60,5 +61,15 @@ export class CamelsController {
     @EditedAt() time: EditTime,
   ): Promise<Camel> {
     return this.camels.update(ownerId, id, changes, time);
+  }
+
+  @Delete(':id')
+  @RepliesEmpty()
+  remove(
+    @OwnerId() ownerId: string,
+    @PathId() id: string,
+    @EditedAt() time: EditTime,
+  ): Promise<void> {
+    return this.camels.remove(ownerId, id, time);
   }
 }

@@ -10,9 +10,11 @@ import {
   type NewCamel,
 } from '@midmar/core';
 import {DataSource} from 'typeorm';
+import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {Clock} from '../platform/clock.ts';
-import {findRepeat, writeAsOwner} from '../records/ownership.ts';
+import {findOwned, findRepeat, writeAsOwner} from '../records/ownership.ts';
 import {CamelEntity} from './camel.entity.ts';
+import {deleteCamel} from './delete-camel.ts';
 import {editCamel, findStabledCamel} from './edit-camel.ts';
 import {readCamel, readCamels} from './read-camels.ts';
 
@@ -21,6 +23,7 @@ export class CamelsService {
   constructor(
     private readonly database: DataSource,
     private readonly clock: Clock,
+    private readonly deadlines: RoundDeadlines,
   ) {}
 
   list(ownerId: string, {includeDeleted}: CamelsQuery): Promise<Camel[]> {
@@ -64,6 +67,16 @@ export class CamelsService {
       const camel = await findStabledCamel(manager, ownerId, id);
       await editCamel(manager, camel, changes, time);
       return readCamel(manager, ownerId, id);
+    });
+  }
+
+  async remove(ownerId: string, id: string, time: EditTime): Promise<void> {
+    await this.deadlines.settle(ownerId);
+    await writeAsOwner(this.database, ownerId, async manager => {
+      const camel = await findOwned(manager, CamelEntity, ownerId, id);
+      if (!camel.deleted) {
+        await deleteCamel(manager, camel, time);
+      }
     });
   }
 

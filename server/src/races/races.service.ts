@@ -9,6 +9,7 @@ import {
 } from '@midmar/core';
 import {groupBy} from 'es-toolkit';
 import {Any, DataSource, type EntityManager} from 'typeorm';
+import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {applyEdit} from '../records/apply-edit.ts';
 import {bury, findOwned, isBuried, writeAsOwner} from '../records/ownership.ts';
 import {RoundEntity} from '../rounds/round.entity.ts';
@@ -30,12 +31,16 @@ const withProgress = async (manager: EntityManager, race: RaceEntity) =>
 
 @Injectable()
 export class RacesService {
-  constructor(private readonly database: DataSource) {}
+  constructor(
+    private readonly database: DataSource,
+    private readonly deadlines: RoundDeadlines,
+  ) {}
 
   async list(
     ownerId: string,
     {kind, limit, offset}: RacesQuery,
   ): Promise<Race[]> {
+    await this.deadlines.settle(ownerId);
     const {manager} = this.database;
     const races = await manager.find(RaceEntity, {
       where: {ownerId, ...(kind && {kind})},
@@ -51,6 +56,7 @@ export class RacesService {
   }
 
   async get(ownerId: string, id: string): Promise<Race> {
+    await this.deadlines.settle(ownerId);
     const {manager} = this.database;
     return withProgress(
       manager,
@@ -58,7 +64,8 @@ export class RacesService {
     );
   }
 
-  create(ownerId: string, body: NewRace, time: EditTime): Promise<Race> {
+  async create(ownerId: string, body: NewRace, time: EditTime): Promise<Race> {
+    await this.deadlines.settle(ownerId);
     return writeAsOwner(this.database, ownerId, async manager =>
       withProgress(
         manager,
@@ -67,12 +74,13 @@ export class RacesService {
     );
   }
 
-  update(
+  async update(
     ownerId: string,
     id: string,
     changes: RaceChanges,
     time: EditTime,
   ): Promise<Race> {
+    await this.deadlines.settle(ownerId);
     return writeAsOwner(this.database, ownerId, async manager => {
       const race = await findOwned(manager, RaceEntity, ownerId, id);
       await applyEdit(manager, race, changes, time);

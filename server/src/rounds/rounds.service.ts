@@ -10,6 +10,7 @@ import {
 } from '@midmar/core';
 import {isEqual} from 'es-toolkit';
 import {Any, DataSource} from 'typeorm';
+import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {RaceEntity} from '../races/race.entity.ts';
 import {applyEdit} from '../records/apply-edit.ts';
 import {bury, findOwned, isBuried, writeAsOwner} from '../records/ownership.ts';
@@ -31,12 +32,16 @@ const wouldChange = (
 /** Rounds as the builder sees them. Starting and ending are the live module's. */
 @Injectable()
 export class RoundsService {
-  constructor(private readonly database: DataSource) {}
+  constructor(
+    private readonly database: DataSource,
+    private readonly deadlines: RoundDeadlines,
+  ) {}
 
   async list(
     ownerId: string,
     {raceId, status, limit, offset}: RoundsQuery,
   ): Promise<Round[]> {
+    await this.deadlines.settle(ownerId);
     const rounds = await this.database.manager
       .createQueryBuilder(RoundEntity, 'round')
       .innerJoin(
@@ -64,24 +69,31 @@ export class RoundsService {
   }
 
   async get(ownerId: string, id: string): Promise<Round> {
+    await this.deadlines.settle(ownerId);
     return toRound(
       await findOwned(this.database.manager, RoundEntity, ownerId, id),
     );
   }
 
-  create(ownerId: string, body: NewRound, time: EditTime): Promise<Round> {
+  async create(
+    ownerId: string,
+    body: NewRound,
+    time: EditTime,
+  ): Promise<Round> {
+    await this.deadlines.settle(ownerId);
     return writeAsOwner(this.database, ownerId, async manager =>
       toRound(await createRound(manager, ownerId, body, new Date(time.at))),
     );
   }
 
   /** An edit resent after Start is no error, as long as it changes nothing. */
-  update(
+  async update(
     ownerId: string,
     id: string,
     body: RoundChanges,
     time: EditTime,
   ): Promise<Round> {
+    await this.deadlines.settle(ownerId);
     return writeAsOwner(this.database, ownerId, async manager => {
       const round = await findOwned(manager, RoundEntity, ownerId, id);
       const changes = {

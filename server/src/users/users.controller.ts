@@ -1,9 +1,11 @@
 import {Body, Controller, Get, Post, Put} from '@nestjs/common';
 import {
+  accountErasureSchema,
   passwordChangeSchema,
   pushRegistrationSchema,
   userChangesSchema,
   userSchema,
+  type AccountErasure,
   type EditTime,
   type PasswordChange,
   type PushRegistration,
@@ -54,5 +56,14 @@ export class UsersController {
     @Body({schema: passwordChangeSchema}) body: PasswordChange,
   ): Promise<void> {
     return this.users.changePassword(caller, body);
+  }
+
+  @Post('erase')
+  @RepliesEmpty()
+  erase(
+    @SignedInCaller() caller: Caller,
+    @Body({schema: accountErasureSchema}) body: AccountErasure,
+  ): Promise<void> {
+    return this.users.erase(caller, body);
   }
 }

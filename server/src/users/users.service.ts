@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {
   Refusal,
+  type AccountErasure,
   type EditTime,
   type PasswordChange,
   type User,
@@ -13,6 +14,7 @@ import {SessionsService, type Caller} from '../auth/sessions.service.ts';
 import {Throttle} from '../platform/throttle.ts';
 import {applyEdit} from '../records/apply-edit.ts';
 import {writeAsOwner} from '../records/ownership.ts';
+import {eraseAccount} from './erase-account.ts';
 import {UserEntity} from './user.entity.ts';
 import {describeUser} from './user.mapper.ts';
 
@@ -54,6 +56,14 @@ export class UsersService {
         ownerId,
         tokenDigest: Not(tokenDigest),
       });
+    });
+  }
+
+  erase(caller: Caller, {password}: AccountErasure): Promise<void> {
+    const {ownerId} = caller;
+    return this.confirmedBy(caller, password, async manager => {
+      await this.sessions.revoke(manager, {ownerId});
+      await eraseAccount(manager, ownerId);
     });
   }
 
