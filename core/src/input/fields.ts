@@ -18,8 +18,10 @@ const tidy = (text: string) =>
 
 export const id = z.uuid().toLowerCase();
 export const instant = z.iso.datetime({offset: true});
-export const calendarDay = z.iso
-  .date()
+export const calendarDay = z
+  .string()
+  .overwrite(foldTyping)
+  .check(z.iso.date({abort: true}))
   .refine(day => day >= '1900', failsAs('not_a_date'));
 
 /** One line of text. Pasted line breaks and runs of spaces become one space. */
@@ -60,19 +62,23 @@ export const email = z
 const WHOLE = /^-?(\d+|[1-9]\d{0,2}([,،٬' ]\d{3})+)$/;
 const THOUSANDS_OR_DECIMAL = /^\d{1,3}[.٫]\d{3}$/;
 
+/** So that a huge number is refused with the field's own limit, not the language's. */
+const withinSafeRange = (value: number) =>
+  Math.sign(value) * Math.min(Math.abs(value), Number.MAX_SAFE_INTEGER);
+
 const readWholeNumber = (
   typed: number | string | null,
   context: z.RefinementCtx,
 ) => {
   if (typeof typed !== 'string') {
-    return typed;
+    return typeof typed === 'number' ? withinSafeRange(typed) : typed;
   }
   const text = foldTyping(typed);
   if (text === '') {
     return null;
   }
   if (WHOLE.test(text)) {
-    return Number(text.replace(/[^\d-]/g, ''));
+    return withinSafeRange(Number(text.replace(/[^\d-]/g, '')));
   }
   context.addIssue({
     code: 'custom',
