@@ -1,4 +1,5 @@
 import {type Fix, metresBetween, type Place} from './fix.ts';
+import type {TrailPoint} from './trail.ts';
 
 const MIN_SPEED_MS = 0.5;
 const MIN_STEP_M = 2;
@@ -17,35 +18,43 @@ const doublesBack = (from: Place, via: Place, to: Place) => {
   return metresBetween(from, to) ** 2 < inM ** 2 + outM ** 2 - inM * outM;
 };
 
-interface Footing {
-  counted: Place;
+export interface Footing {
+  /** The trail's last point. */
+  counted: TrailPoint;
   countedBefore: Place | null;
+  /** The distance at which the camel last stood. */
+  stoodAtM: number;
+  /** The fixes doubled back, and have not yet left the last counted point behind. */
   scattering: boolean;
 }
 
+/** A camel under way may turn round. One that has hardly set off and does so never left. */
+const beginsScatter = ({counted, countedBefore, stoodAtM}: Footing, fix: Fix) =>
+  countedBefore !== null &&
+  counted.distanceM - stoodAtM <= MAX_STRAY_M &&
+  doublesBack(countedBefore, counted, fix);
+
 /** Why a plausible fix, reached at `stepSpeedMs`, adds no distance. Null if it does. */
 export const jitterOf = (
-  {counted, countedBefore, scattering}: Footing,
+  footing: Footing,
   fix: Fix,
   stepSpeedMs: number,
 ): Jitter | null => {
   if (stepSpeedMs < MIN_SPEED_MS) {
     return 'standing';
   }
-  const movedM = metresBetween(counted, fix);
+  const movedM = metresBetween(footing.counted, fix);
   if (movedM > MAX_STRAY_M) {
     return null;
   }
   if (reportsStanding(fix)) {
     return 'standing';
   }
-  if (scattering) {
+  if (footing.scattering) {
     return 'scatter';
   }
   if (movedM < MIN_STEP_M) {
     return 'under_2_m';
   }
-  return countedBefore && doublesBack(countedBefore, counted, fix)
-    ? 'scatter'
-    : null;
+  return beginsScatter(footing, fix) ? 'scatter' : null;
 };

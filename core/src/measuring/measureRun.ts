@@ -1,7 +1,7 @@
 import type {ResultMark, RunSummary} from '../contract/results.ts';
-import {type Fix, pairsOf} from './fix.ts';
+import type {Fix} from './fix.ts';
 import {encodePath} from './path.ts';
-import {GAP_MS} from './plausibility.ts';
+import {gapsIn} from './plausibility.ts';
 import type {MeasuredRound, TimeSpan} from './round.ts';
 import {runningTimeOf} from './runningTime.ts';
 import {curveOf, lastKmSpeedOf, topSpeedOf} from './speeds.ts';
@@ -11,11 +11,6 @@ import {traceRun} from './trace.ts';
 import type {TrailPoint} from './trail.ts';
 
 const NEAR_START_MS = 5000;
-
-const gapsIn = (plausible: readonly Fix[], round: MeasuredRound): TimeSpan[] =>
-  pairsOf(plausible)
-    .map(([from, to]) => ({from: Math.max(from.t, round.startedAt), to: to.t}))
-    .filter(({from, to}) => to - from > GAP_MS);
 
 const marksOf = (
   origin: TrailPoint | undefined,
@@ -39,7 +34,7 @@ export const measureRun = (
   const {measure, points: trail, plausible} = traceRun(fixes, round);
   const clockAt = round.endedAt ?? plausible.at(-1)?.t ?? round.startedAt;
   const standing = standingOf({measure, lastHeardAt: null}, round, clockAt);
-  const gaps = gapsIn(plausible, round);
+  const gaps = gapsIn(plausible, round.startedAt);
   return {
     totalTimeS: trail.length > 0 ? standing.elapsedS : 0,
     distanceM: standing.distanceM,
@@ -48,7 +43,10 @@ export const measureRun = (
     finished: standing.finished,
     ...splitsOf(trail, round.startedAt, gaps),
     marks: marksOf(trail[0], gaps, round),
-    runningTimeS: runningTimeOf(fixes, round, standing),
+    runningTimeS: runningTimeOf(fixes, round, {
+      ...standing,
+      gapMarked: gaps.length > 0,
+    }),
     lastKmSpeedMs: lastKmSpeedOf(trail),
     curve: curveOf(trail),
     path: encodePath(trail),

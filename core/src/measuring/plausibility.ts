@@ -1,4 +1,4 @@
-import {type Fix, speedBetween} from './fix.ts';
+import {type Fix, pairsOf, speedBetween} from './fix.ts';
 
 export const MAX_SPEED_MS = 25;
 export const GAP_MS = 15_000;
@@ -36,3 +36,9 @@ export const screenFix = (screening: Screening | null, fix: Fix): Screened => {
     screening: screening.doubtful ? {...screening, rival: fix} : screening,
   };
 };
+
+/** The silences that last longer than `GAP_MS`, counted from `since` at the earliest. */
+export const gapsIn = (plausible: readonly Fix[], since: number) =>
+  pairsOf(plausible)
+    .map(([from, to]) => ({from: Math.max(from.t, since), to: to.t}))
+    .filter(({from, to}) => to - from > GAP_MS);

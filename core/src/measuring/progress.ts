@@ -1,11 +1,5 @@
-import {
-  between,
-  type Fix,
-  metresBetween,
-  type Place,
-  speedBetween,
-} from './fix.ts';
-import {type Jitter, jitterOf} from './jitter.ts';
+import {between, type Fix, metresBetween, speedBetween} from './fix.ts';
+import {type Footing, type Jitter, jitterOf} from './jitter.ts';
 import {type Approach, originOf} from './origin.ts';
 import type {MeasuredRound} from './round.ts';
 import {
@@ -19,13 +13,10 @@ import {
 const SPEED_SMOOTHING_MS = 2000;
 
 /** How far the plausible fixes have brought a camel. */
-export interface Progress {
+export interface Progress extends Omit<Footing, 'counted'> {
   approach: Approach | null;
-  /** The trail's last point. */
+  /** Null until a fix from Start on has begun the trail. */
   counted: TrailPoint | null;
-  countedBefore: Place | null;
-  /** The fixes doubled back, and have not yet left the last counted point behind. */
-  scattering: boolean;
   speedMs: number;
   stoppedBy: 'finish' | 'end' | null;
 }
@@ -34,6 +25,7 @@ export const NO_PROGRESS: Progress = {
   approach: null,
   counted: null,
   countedBefore: null,
+  stoodAtM: 0,
   scattering: false,
   speedMs: 0,
   stoppedBy: null,
@@ -59,7 +51,7 @@ const cutShort = (
 };
 
 const step = (
-  progress: Progress & {counted: TrailPoint},
+  progress: Progress & Footing,
   previous: Fix,
   fix: Fix,
   round: MeasuredRound,
@@ -71,6 +63,7 @@ const step = (
     return {
       progress: {
         ...progress,
+        stoodAtM: jitter === 'standing' ? counted.distanceM : progress.stoodAtM,
         scattering: progress.scattering || jitter === 'scatter',
         // A walk at 1 s reports is counted every other fix, and keeps its speed between.
         speedMs: jitter === 'under_2_m' ? progress.speedMs : 0,
@@ -91,12 +84,16 @@ const step = (
     },
     round,
   );
+  if (point.distanceM === counted.distanceM) {
+    return {progress, points: [], dropped: 'after_end'};
+  }
   const weight = Math.min(1, (fix.t - previous.t) / SPEED_SMOOTHING_MS);
   return {
     progress: {
       approach: null,
       counted: point,
       countedBefore: {lat: counted.lat, lng: counted.lng},
+      stoodAtM: progress.stoodAtM,
       scattering: false,
       speedMs: between(progress.speedMs || stepSpeedMs, stepSpeedMs, weight),
       stoppedBy,

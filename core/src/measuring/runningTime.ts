@@ -1,5 +1,6 @@
 import {type Fix, secondsBetween} from './fix.ts';
 import {type Gallop, gallopsOf} from './gallops.ts';
+import {gapsIn} from './plausibility.ts';
 import {fixWindowOf, isWithin, type MeasuredRound} from './round.ts';
 import {traceRun} from './trace.ts';
 
@@ -9,37 +10,51 @@ import {traceRun} from './trace.ts';
  */
 const LAST_STRIDES_S = 2;
 
+/** How the run went when timed from Start. */
+interface FromStart {
+  elapsedS: number;
+  finished: boolean;
+  gapMarked: boolean;
+}
+
 const timeOver = (
   fixes: readonly Fix[],
-  {brokeAt, endedAt}: Gallop,
-  distanceM: number,
+  fromBreak: MeasuredRound,
+  {finished, gapMarked}: FromStart,
 ) => {
-  const {measure} = traceRun(fixes, {startedAt: brokeAt, endedAt, distanceM});
+  const {measure, plausible} = traceRun(fixes, fromBreak);
   const {counted, speedMs, stoppedBy} = measure.progress;
-  if (!counted) {
+  // A gap that the result does not show would pass as a sound time.
+  const hiddenGap =
+    !gapMarked && gapsIn(plausible, fromBreak.startedAt).length > 0;
+  if (!counted || hiddenGap) {
     return null;
   }
-  const toGoS =
-    stoppedBy === 'finish' ? 0 : (distanceM - counted.distanceM) / speedMs;
-  return toGoS <= LAST_STRIDES_S
-    ? {timeS: secondsBetween(brokeAt, counted.t) + toGoS, seen: toGoS === 0}
-    : null;
+  const timeS = secondsBetween(fromBreak.startedAt, counted.t);
+  if (stoppedBy === 'finish') {
+    return timeS;
+  }
+  const toGoS = (fromBreak.distanceM - counted.distanceM) / speedMs;
+  return finished && toGoS <= LAST_STRIDES_S ? timeS + toGoS : null;
 };
 
 /** From the break of the gallop that fills most of the camel's time in the round. */
 export const runningTimeOf = (
   fixes: readonly Fix[],
   round: MeasuredRound,
-  {elapsedS, finished}: {elapsedS: number; finished: boolean},
+  fromStart: FromStart,
 ): number | null => {
   const window = fixWindowOf(round);
   const near = fixes.filter(({t}) => isWithin(window, t));
   const overlapMs = ({brokeAt, endedAt}: Gallop) =>
-    Math.min(endedAt, round.startedAt + elapsedS * 1000) -
+    Math.min(endedAt, round.startedAt + fromStart.elapsedS * 1000) -
     Math.max(brokeAt, round.startedAt);
   const [gallop] = gallopsOf(near)
     .filter(each => overlapMs(each) > 0)
     .sort((a, b) => overlapMs(b) - overlapMs(a));
-  const time = gallop?.breakSeen && timeOver(near, gallop, round.distanceM);
-  return time && (time.seen || finished) ? time.timeS : null;
+  if (!gallop?.breakSeen) {
+    return null;
+  }
+  const {brokeAt: startedAt, endedAt} = gallop;
+  return timeOver(near, {...round, startedAt, endedAt}, fromStart);
 };

@@ -23,10 +23,12 @@ const stepsOf = (trail: readonly TrailPoint[]) =>
   pairsOf(trail).map(([from, to]) => ({
     lengthM: to.distanceM - from.distanceM,
     timeS: movingTimeS(from, to),
+    sinceLastS: secondsBetween(from.t, to.t),
     endM: to.distanceM,
   }));
+type Steps = ReturnType<typeof stepsOf>;
 
-const windowFrom = (steps: readonly Stretch[], first: number) => {
+const windowFrom = (steps: Steps, first: number) => {
   const window = {lengthM: 0, timeS: 0};
   for (let index = first; window.timeS < TOP_SPEED_WINDOW_S; index++) {
     const step = steps[index];
@@ -34,7 +36,9 @@ const windowFrom = (steps: readonly Stretch[], first: number) => {
       return 0;
     }
     window.lengthM += step.lengthM;
-    window.timeS += step.timeS;
+    // Standing counts against the speed, unless it came before the window.
+    window.timeS +=
+      index === first ? step.timeS : Math.max(step.timeS, step.sinceLastS);
   }
   return averageSpeedMs(window.lengthM, window.timeS);
 };

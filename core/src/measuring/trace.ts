@@ -60,13 +60,14 @@ const confirmDoubtful = (trace: Trace, round: MeasuredRound) => {
   }
 };
 
-const forgetDoubtful = (trace: Trace) => {
+const forgetDoubtful = (trace: Trace, rival: Fix) => {
   const {beforeDoubt, screening} = trace.measure;
   if (beforeDoubt && screening) {
     const kept = trailLengthOf(beforeDoubt);
     trace.measure = {...trace.measure, ...beforeDoubt, beforeDoubt: null};
     trace.points = trace.points.filter(point => point.trailIndex < kept);
     trace.plausible.pop();
+    trace.dropped = trace.dropped.filter(({t}) => t !== rival.t);
     trace.dropped.push({t: screening.last.t, reason: 'outvoted'});
   }
 };
@@ -96,7 +97,7 @@ const judge = (trace: Trace, fix: Fix, round: MeasuredRound) => {
       trace.dropped.push({t: fix.t, reason: 'too_fast'});
       break;
     case 'outvoted':
-      forgetDoubtful(trace);
+      forgetDoubtful(trace, screened.rival);
       judge(trace, screened.rival, round);
       judge(trace, fix, round);
       break;
