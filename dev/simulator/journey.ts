@@ -1,3 +1,4 @@
+import {bisector} from 'd3-array';
 import type {Speeds} from './gaits.ts';
 
 interface Moment {
@@ -5,6 +6,8 @@ interface Moment {
   speedMs: number;
   alongM: number;
 }
+
+const byTime = bisector((moment: Moment) => moment.t);
 
 const after = (from: Moment, t: number, speedMs: number): Moment => ({
   t,
@@ -19,7 +22,7 @@ export class Journey {
   constructor(private readonly fromM: number) {}
 
   at(t: number): Moment {
-    const index = this.moments.findLastIndex(moment => moment.t <= t);
+    const index = byTime.right(this.moments, t) - 1;
     const from = this.moments[index];
     const to = this.moments[index + 1];
     if (!from || !to) {
