@@ -72,38 +72,50 @@ export const removeDevice = (id: string) =>
     acceptWrite(scope, {devices: {drop: [id]}});
   });
 
-/** A strike that comes seconds after the tap is not the one that was asked for. */
-const inTimeToStrike = (work: Promise<void>) =>
-  new Promise<void>((resolve, reject) => {
+const sendSettings = (scope: UserScope, deviceId: string) =>
+  sendFirst(
+    scope,
+    edit =>
+      edit.kind === 'updateDevice' &&
+      edit.id === deviceId &&
+      'settings' in edit.content,
+  );
+
+/**
+ * Gives the intensity that this phone shows, which the server takes as a ceiling.
+ * It gives up soon, since a strike long after the tap is not the one asked for.
+ */
+const prepareStrike = async (scope: UserScope, deviceId: string) => {
+  await new Promise<void>((resolve, reject) => {
     const message = 'The settings took too long, so nothing was triggered';
     const timer = setTimeout(
-      () => reject(new ApiFailure({code: 'timeout', message})),
+      () => reject(new ApiFailure({code: 'unavailable', message})),
       TRIGGER_LIFE_MS,
     );
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
+    sendSettings(scope, deviceId)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
   });
+  const {settings} = existing(selectDevice(scope.getState(), deviceId));
+  return {whipLevel: settings.whipLevel};
+};
 
 /**
  * Sent once, never queued or retried. The device's unsent settings go first, so
  * that a trigger never strikes harder than last asked. Follow it with `useCommand`.
+ * After `offline` or `timeout`, the command may still have been made.
  */
 export const sendCommand = (deviceId: string, command: NewCommand) =>
   asUser(async scope => {
-    const settingsSent = sendFirst(
-      scope,
-      edit =>
-        edit.kind === 'updateDevice' &&
-        edit.id === deviceId &&
-        'settings' in edit.content,
-    );
-    await (command.kind === 'trigger'
-      ? inTimeToStrike(settingsSent)
-      : settingsSent);
+    const body = {id: uuid.v4(), ...command};
+    if (command.kind === 'trigger') {
+      body.payload = await prepareStrike(scope, deviceId);
+    } else {
+      await sendSettings(scope, deviceId);
+    }
     try {
-      const body = {id: uuid.v4(), ...command};
       return await scope.api.commands.create(deviceId, body);
     } finally {
-      // Also after a lost reply, since the command may have been made.
       scope.dispatch(readsApi.util.invalidateTags(['devices']));
     }
   });

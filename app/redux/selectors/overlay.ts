@@ -94,6 +94,12 @@ export const overlayCamels = (
     }
   });
 
+/** The notes that named a race, as they are once it is deleted. */
+export const unlinked = (notes: Note[], raceId: string): Note[] =>
+  notes
+    .filter(note => note.raceId === raceId)
+    .map(note => ({...note, raceId: null}));
+
 export const overlayNotes = (
   table: Table<Note>,
   edits: QueuedEdit[],
@@ -107,6 +113,10 @@ export const overlayNotes = (
       change(notes, edit.id, () => edit.content);
     } else if (edit.kind === 'deleteNote') {
       notes.delete(edit.id);
+    } else if (edit.kind === 'deleteRace') {
+      unlinked([...notes.values()], edit.id).forEach(note =>
+        notes.set(note.id, note),
+      );
     }
   });
 

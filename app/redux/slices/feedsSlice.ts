@@ -1,4 +1,9 @@
-import {byPlace, type Standing, type UnpackedFeed} from '@midmar/core';
+import {
+  byPlace,
+  standingAt,
+  type Standing,
+  type UnpackedFeed,
+} from '@midmar/core';
 import {createAction, type Reducer} from '@reduxjs/toolkit';
 import {group} from 'd3-array';
 import type {Failure} from '../../models/failure';
@@ -33,13 +38,12 @@ export const feedsKept = createAction<string[]>('feeds/kept');
 
 /** The server leaves out a standing that no fix has changed, but its clock runs on. */
 const runOn = (standing: Standing, reply: UnpackedFeed): Standing => {
-  if (standing.finished || reply.startedAt === null) {
-    return standing;
-  }
-  const until = Date.parse(reply.endedAt ?? reply.serverTime);
-  const elapsedS = Math.max(0, until - Date.parse(reply.startedAt)) / 1000;
-  const avgSpeedMs = elapsedS > 0 ? standing.distanceM / elapsedS : 0;
-  return {...standing, elapsedS, avgSpeedMs};
+  const {startedAt, endedAt, serverTime} = reply;
+  const clock = {
+    startedAt: Date.parse(startedAt ?? serverTime),
+    endedAt: endedAt === null ? null : Date.parse(endedAt),
+  };
+  return standingAt(standing, clock, Date.parse(serverTime));
 };
 
 export const withReply = (feed: HeldFeed, reply: UnpackedFeed): HeldFeed => {

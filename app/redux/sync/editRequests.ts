@@ -1,10 +1,11 @@
 import {createApi, EDITED_AT_HEADER, type Api} from '@midmar/core';
 import type {QueuedEdit} from '../../models/edit';
 import type {RecordUpdate} from '../../models/records';
-import {asDeleted} from '../selectors/overlay';
+import {asDeleted, unlinked} from '../selectors/overlay';
+import {readsApi} from '../slices/readsApi';
 import {storageFailed} from '../storage/phoneStorage';
 import {ignore} from './background';
-import {unlessGone} from './listing';
+import {replacing, unlessGone} from './listing';
 import {findPhoto, photoPath} from './photoFiles';
 import type {UserScope} from './userScope';
 
@@ -24,6 +25,14 @@ const put = <Row>(row: Row | undefined) => ({put: row ? [row] : []});
 const dropped = async (from: Pick<Api['notes'], 'remove'>, id: string) => {
   await from.remove(id).catch(unlessGone);
   return {drop: [id]};
+};
+
+const withoutRace = (scope: UserScope, raceId: string): RecordUpdate => {
+  const {rounds, notes} = scope.getState().records;
+  return {
+    rounds: replacing(rounds, [], round => round.raceId === raceId),
+    notes: {put: unlinked(Object.values(notes), raceId)},
+  };
 };
 
 /** Sends one edit, and gives all that it changed on the server. */
@@ -81,7 +90,7 @@ export const requestEdit = async (
     case 'updateRace':
       return {races: put(await api.races.update(id, edit.content))};
     case 'deleteRace':
-      return {races: await dropped(api.races, id)};
+      return {races: await dropped(api.races, id), ...withoutRace(scope, id)};
     case 'createRound':
       return {rounds: put(await api.rounds.create({...edit.content, id}))};
     case 'updateRound':
@@ -90,6 +99,10 @@ export const requestEdit = async (
       return {rounds: await dropped(api.rounds, id)};
     case 'updateDevice': {
       const device = await api.devices.update(id, edit.content);
+      if (edit.content.settings) {
+        // New settings make a command.
+        scope.dispatch(readsApi.util.invalidateTags(['devices']));
+      }
       // An assignment may have taken another device off the camel.
       return edit.content.camelId
         ? {devices: {put: await scope.api.devices.list()}}

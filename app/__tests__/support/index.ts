@@ -1,0 +1,4 @@
+export {createMemoryServer} from '../../../dev/memoryServer';
+export * from './phone';
+export * from './records';
+export * from './services';
