@@ -10,7 +10,11 @@ const CONFIG: InlineConfig = {
 };
 
 /** The API is served under the preview's own origin, so the server needs no CORS. */
-const listening = (apiUrl: string, port: number) => ({
+const listening = (
+  apiUrl: string,
+  port: number,
+  headers?: Record<string, string>,
+) => ({
   host: '127.0.0.1',
   port,
   strictPort: true,
@@ -18,6 +22,7 @@ const listening = (apiUrl: string, port: number) => ({
     '/api/': {
       target: apiUrl,
       ws: true,
+      headers,
       rewrite: (path: string) => path.slice('/api'.length),
     },
   },
@@ -39,11 +44,15 @@ export const buildPreview = async (outDir: string): Promise<void> => {
   await build({...CONFIG, build: {outDir, emptyOutDir: true}});
 };
 
-export const serveBuiltPreview = (outDir: string, apiUrl: string) =>
+/** On any free port. `headers` are added to each request to the API. */
+export const serveBuiltPreview = (
+  outDir: string,
+  apiUrl: string,
+  headers?: Record<string, string>,
+) =>
   preview({
-    ...CONFIG,
-    // A phone that closes its socket abruptly is no error.
+    configFile: false,
     logLevel: 'silent',
     build: {outDir},
-    preview: listening(apiUrl, 0),
+    preview: listening(apiUrl, 0, headers),
   });
