@@ -27,8 +27,9 @@ export {
   type RunUpdate,
   startRun,
 } from './runState.ts';
-export {SPLIT_M} from './splits.ts';
+export {SPLIT_M, splitsOf} from './splits.ts';
 export {
+  averageSpeedMs,
   isSignalLost,
   signalLostAfterS,
   standingAt,
