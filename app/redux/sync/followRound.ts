@@ -23,8 +23,10 @@ const roundAsIn = async (
   roundId: string,
   {status, endedAt}: PackedFeed,
 ) => {
-  const held = scope.getState().records.rounds[roundId];
-  if (held?.status === status && held.endedAt === endedAt) {
+  const {rounds, results} = scope.getState().records;
+  const held = rounds[roundId];
+  const lacksResults = status === 'finished' && !(roundId in results);
+  if (held?.status === status && held.endedAt === endedAt && !lacksResults) {
     return held;
   }
   const round = await loadRound(scope, roundId);
@@ -122,3 +124,9 @@ export const followRound =
       }
     };
   };
+
+/** Asks for a followed round's feed now rather than at the next poll. */
+export const nudgeRound =
+  (roundId: string): AppThunk<void> =>
+  (_dispatch, _getState, {scope}) =>
+    scope?.followers.get(roundId)?.nudge();
