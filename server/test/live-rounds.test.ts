@@ -8,6 +8,7 @@ import {
   gallop,
   liveRound,
   startTestServer,
+  underWay,
 } from './support/index.ts';
 
 const pushes = [];
@@ -30,15 +31,9 @@ const storedStatusOf = async ({id}) =>
     await server.database.query('SELECT status FROM rounds WHERE id = $1', [id])
   )[0].status;
 
-const underWay = async (camelCount, distanceM) => {
-  const stable = await fitStable(server, camelCount);
-  const round = await liveRound(stable, distanceM);
-  return {...stable, round, t0: round.t0};
-};
-
 describe('Start', () => {
   it('makes the round live once, however often it is tapped', async () => {
-    const {api, round} = await underWay(1);
+    const {api, round} = await underWay(server);
     expect(round).toMatchObject({
       status: 'live',
       startedAt: iso(clock.now()),
@@ -69,7 +64,7 @@ describe('Start', () => {
   });
 
   it('refuses a round with no camels', async () => {
-    await expect(underWay(0)).rejects.toMatchObject({
+    await expect(underWay(server, 0)).rejects.toMatchObject({
       code: 'round_has_no_camels',
     });
   });
@@ -119,7 +114,7 @@ describe('Start', () => {
 
 describe('a round in which all finish', () => {
   it('ends by itself, at the last finish', async () => {
-    const {api, runners, round, t0} = await underWay(2);
+    const {api, runners, round, t0} = await underWay(server, 2);
     clock.advance(140_000);
     await runners[0].report({fixes: gallop(t0, {forS: 100})});
     expect(await storedStatusOf(round)).toBe('live');
@@ -132,7 +127,7 @@ describe('a round in which all finish', () => {
   });
 
   it('keeps the finish of a camel that crossed the line in a gap', async () => {
-    const {api, runners, round, t0} = await underWay(1);
+    const {api, runners, round, t0} = await underWay(server);
     clock.advance(170_000);
     const fixes = gallop(t0, {forS: 170});
     await runners[0].report({
@@ -144,7 +139,7 @@ describe('a round in which all finish', () => {
   });
 
   it('keeps a fast finish whose time rounds down', async () => {
-    const {api, runners, round, t0} = await underWay(1);
+    const {api, runners, round, t0} = await underWay(server);
     clock.advance(50_000);
     await runners[0].report({
       fixes: gallop(t0, {forS: 50, speedMs: 1000 / 41.00049}),
@@ -157,7 +152,7 @@ describe('a round in which all finish', () => {
 
 describe('End', () => {
   it('finishes once, and leaves the round and its points read-only', async () => {
-    const {api, runners, round, t0} = await underWay(1);
+    const {api, runners, round, t0} = await underWay(server);
     const [{report}] = runners;
     clock.advance(50_000);
     await report({fixes: gallop(t0, {forS: 30})});
@@ -187,7 +182,7 @@ describe('End', () => {
   });
 
   it('takes back what a tracker whose clock runs ahead sent past it', async () => {
-    const {api, runners, round, t0} = await underWay(1);
+    const {api, runners, round, t0} = await underWay(server);
     clock.advance(25_000);
     await runners[0].report({fixes: gallop(t0, {forS: 50})});
     await api.rounds.end(round.id);
@@ -203,7 +198,7 @@ describe('End', () => {
 
 describe('End with a wait for backlogs', () => {
   it('stops the clock, and finishes when each tracker has reported past it', async () => {
-    const {api, runners, round, t0} = await underWay(2);
+    const {api, runners, round, t0} = await underWay(server, 2);
     const fixes = gallop(t0, {forS: 60});
     clock.advance(55_000);
     const stopped = {endedAt: iso(t0 + 55_000)};
@@ -234,7 +229,7 @@ describe('End with a wait for backlogs', () => {
   });
 
   it('finishes at once if no tracker is behind', async () => {
-    const {api, runners, round, t0} = await underWay(1);
+    const {api, runners, round, t0} = await underWay(server);
     clock.advance(30_000);
     await runners[0].report({fixes: gallop(t0, {forS: 30})});
     expect(await api.rounds.end(round.id, {wait: true})).toMatchObject({
@@ -243,7 +238,7 @@ describe('End with a wait for backlogs', () => {
   });
 
   it('is cut short by a plain End, which keeps the stopped clock', async () => {
-    const {api, round, t0} = await underWay(1);
+    const {api, round, t0} = await underWay(server);
     clock.advance(20_000);
     await api.rounds.end(round.id, {wait: true});
     clock.advance(20_000);
@@ -257,7 +252,7 @@ describe('End with a wait for backlogs', () => {
     ['five minutes', 20_000, BACKLOG_WAIT_MS],
     ['what is left of the hour', ROUND_TIME_LIMIT_MS - 60_000, 60_000],
   ])('lasts at most %s', async (_, stoppedAfterMs, waitMs) => {
-    const {api, round, t0} = await underWay(1);
+    const {api, round, t0} = await underWay(server);
     clock.advance(stoppedAfterMs);
     await api.rounds.end(round.id, {wait: true});
     clock.advance(waitMs - 1);
@@ -284,7 +279,7 @@ describe('the time limit', () => {
   ])(
     'ends a round at 60 minutes when %s finds it overdue',
     async (_, notice) => {
-      const stable = await underWay(1);
+      const stable = await underWay(server);
       const {api, round, t0} = stable;
       clock.advance(ROUND_TIME_LIMIT_MS + 90_000);
       await notice(stable);
@@ -324,7 +319,7 @@ it('nudges the owner at Start, on new figures, when the clock stops and at the f
 });
 
 it('shows another owner nothing of a round', async () => {
-  const {round} = await underWay(1);
+  const {round} = await underWay(server);
   const {rounds} = (await server.signUp()).api;
   const statsOfMany = id => rounds.statsOfMany([id]);
   for (const call of [

@@ -69,3 +69,15 @@ export const liveRound = async (stable: Stable, distanceM = 1000) => {
   const round = await stable.api.rounds.start(id);
   return {...round, t0: Date.parse(round.startedAt as string)};
 };
+
+/** A new stable with its round live. `report` is the first camel's. */
+export const underWay = async (
+  server: Parameters<typeof fitStable>[0],
+  camelCount = 1,
+  distanceM?: number,
+) => {
+  const stable = await fitStable(server, camelCount);
+  const round = await liveRound(stable, distanceM);
+  const {report} = stable.runners[0] as Stable['runners'][number];
+  return {...stable, round, t0: round.t0, report};
+};
