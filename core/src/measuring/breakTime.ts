@@ -1,80 +1,105 @@
 import {type Fix, metresBetween, pairsOf, secondsBetween} from './fix.ts';
+import {MIN_SPEED_MS} from './jitter.ts';
 
 /** The fixes this long before and after the first fast step show the break. */
 const LEAD_MS = 8000;
 const FOLLOW_MS = 12_000;
+const MOST_FIXES = 30;
 const GRID_MS = 100;
-const LONGEST_RAMP_S = 14;
-const USUAL_RAMP_S = 5;
 
-/** Metres along the way at a time, both counted from the first fast step's start. */
-interface Sample {
-  atS: number;
-  alongM: number;
+/** Ground gained on a walk, `afterS` from the break, for each m/s that the break adds. */
+type Getaway = (afterS: number) => number;
+
+const evenlyOver =
+  (rampS: number): Getaway =>
+  afterS =>
+    afterS < rampS ? afterS ** 2 / (2 * rampS) : afterS - rampS / 2;
+
+const easingOff =
+  (lagS: number): Getaway =>
+  afterS =>
+    afterS + lagS * Math.expm1(-afterS / lagS);
+
+const GETAWAYS = [
+  ...[0, 0.5, 1, 2, 3, 4, 5, 6, 7, 8, 10, 12].map(evenlyOver),
+  ...[1, 1.5, 2, 2.5, 3, 4, 5].map(easingOff),
+];
+
+/** Times count from the start of the first fast step. */
+interface Step {
+  fromS: number;
+  toS: number;
+  lengthM: number;
 }
 
-const slopeOf = (from?: Sample, to?: Sample) =>
-  from && to && to.atS > from.atS
-    ? (to.alongM - from.alongM) / (to.atS - from.atS)
-    : 0;
+const speedOver = (steps: readonly Step[]) =>
+  steps.reduce((sum, step) => sum + step.lengthM, 0) /
+  steps.reduce((sum, step) => sum + step.toS - step.fromS, 0);
 
-/** Ground gained on a walk, `afterS` from a break that adds 1 m/s evenly over `rampS`. */
-const gainedM = (afterS: number, rampS: number) => {
-  if (afterS <= 0) {
-    return 0;
+/**
+ * The squared error that is left at the best-fitting speed. It compares steps,
+ * since GPS error wanders, and short steps count most, since they show the break.
+ */
+const misfitOf = (steps: readonly Step[], brokeS: number, gained: Getaway) => {
+  let [seen, shared, modelled] = [0, 0, 0];
+  let lastM = gained(Math.max(0, (steps[0]?.fromS ?? 0) - brokeS));
+  for (const {toS, lengthM} of steps) {
+    const weight = 1 / (1 + Math.abs(lengthM) / 7);
+    const modelM = toS > brokeS ? gained(toS - brokeS) - lastM : 0;
+    lastM += modelM;
+    seen += weight * lengthM * lengthM;
+    shared += weight * lengthM * modelM;
+    modelled += weight * modelM * modelM;
   }
-  return afterS < rampS ? afterS ** 2 / (2 * rampS) : afterS - rampS / 2;
+  return Math.max(seen - (shared * shared) / modelled, 1e-9);
 };
 
-/** Compares step by step, since GPS error wanders. Slow steps say most about the break. */
-const misfitOf = (
-  steps: readonly [Sample, Sample][],
-  modelM: (atS: number) => number,
-) =>
-  steps.reduce((sum, [from, to]) => {
-    const stepM = to.alongM - from.alongM;
-    const errorM = modelM(to.atS) - modelM(from.atS) - stepM;
-    return sum + (errorM / (1 + Math.abs(stepM) / 10)) ** 2;
-  }, 0);
-
-/** The fixes up to and including the first that is `spanMs` away from the first. */
+/** The fixes up to and including the first that is `spanMs` away from `t`. */
 const nearest = (fixes: readonly Fix[], t: number, spanMs: number) =>
   fixes.filter((_, index) => Math.abs((fixes[index - 1]?.t ?? t) - t) < spanMs);
 
+/** Each step's headway in the direction of the run, beyond the walk that it began from. */
+const stepsAround = (before: Fix[], pivot: Fix, after: Fix[]): Step[] => {
+  const ahead = after.at(-1) ?? pivot;
+  const steps = pairsOf([...before, pivot, ...after]).map(([from, to]) => ({
+    fromS: secondsBetween(pivot.t, from.t),
+    toS: secondsBetween(pivot.t, to.t),
+    lengthM: metresBetween(from, ahead) - metresBetween(to, ahead),
+  }));
+  const earlyMs = speedOver(steps.slice(0, Math.floor(before.length / 2)));
+  const walkMs = earlyMs >= MIN_SPEED_MS ? earlyMs : 0;
+  return steps.map(step => ({
+    ...step,
+    lengthM: step.lengthM - walkMs * (step.toS - step.fromS),
+  }));
+};
+
 /**
  * When a camel broke, which is mostly between two fixes. `fixes[first]` begins its first fast
- * step. Fits "steady, then speeding up evenly, then steady" to the fixes around it.
+ * step. Tries each moment with each getaway, and averages the moments by how well they fit.
  */
 export const breakTimeOf = (fixes: readonly Fix[], first: number): number => {
-  const [pivot, next] = fixes.slice(first, first + 2) as [Fix, Fix];
-  const lead = fixes.slice(Math.max(0, first - 30), first).reverse();
-  const before = nearest(lead, pivot.t, LEAD_MS).reverse();
-  const after = nearest(fixes.slice(first, first + 30), pivot.t, FOLLOW_MS);
-  const ahead = after.at(-1) ?? next;
-  const samples = [...before, ...after].map(fix => ({
-    atS: secondsBetween(pivot.t, fix.t),
-    alongM: metresBetween(pivot, ahead) - metresBetween(fix, ahead),
-  }));
-  const steps = pairsOf(samples);
-  const walkMs = slopeOf(samples[0], samples[Math.floor(before.length / 2)]);
-  const gainMs = slopeOf(samples.at(-2), samples.at(-1)) - walkMs;
+  const [pivot, ...later] = fixes.slice(first, first + MOST_FIXES) as [
+    Fix,
+    Fix,
+  ];
+  const earlier = fixes.slice(Math.max(0, first - MOST_FIXES), first).reverse();
+  const before = nearest(earlier, pivot.t, LEAD_MS).reverse();
+  const steps = stepsAround(before, pivot, nearest(later, pivot.t, FOLLOW_MS));
 
-  let best = {t: pivot.t, misfit: Infinity};
-  const earliest = before.length > 0 ? pivot.t - LEAD_MS : pivot.t;
-  for (let t = earliest; t < next.t; t += GRID_MS) {
-    const brokeS = secondsBetween(pivot.t, t);
-    for (let rampS = 0; rampS <= LONGEST_RAMP_S; rampS += 1) {
-      const misfit =
-        misfitOf(
-          steps,
-          atS => walkMs * atS + gainMs * gainedM(atS - brokeS, rampS),
-        ) +
-        // Sparse fixes fit many ramps equally well.
-        1e-4 * Math.abs(rampS - USUAL_RAMP_S);
-      if (misfit < best.misfit) {
-        best = {t, misfit};
-      }
+  let [weights, weightedMs] = [0, 0];
+  const latestMs = later[0].t - pivot.t;
+  for (
+    let ms = before.length > 0 ? -LEAD_MS : 0;
+    ms < latestMs;
+    ms += GRID_MS
+  ) {
+    for (const getaway of GETAWAYS) {
+      // The likelihood when the size of the noise is not known.
+      const weight = misfitOf(steps, ms / 1000, getaway) ** (-steps.length / 2);
+      weights += weight;
+      weightedMs += weight * ms;
     }
   }
-  return best.t;
+  return pivot.t + (Math.round(weightedMs / weights) || 0);
 };

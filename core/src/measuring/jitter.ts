@@ -1,7 +1,7 @@
 import {type Fix, metresBetween, type Place} from './fix.ts';
 import type {TrailPoint} from './trail.ts';
 
-const MIN_SPEED_MS = 0.5;
+export const MIN_SPEED_MS = 0.5;
 const MIN_STEP_M = 2;
 /** No standing receiver strays this far, so beyond it the camel has moved. */
 const MAX_STRAY_M = 50;
