@@ -7,30 +7,28 @@ interface CameraOptions {
   animated?: boolean;
   /** Keeps one point, or a tight group, from zooming the map all the way in. */
   leastSpanM?: number;
+  /** Room on every side for the points to move into. */
+  marginM?: number;
 }
-
-const widened = (degrees: number[], leastSpan: number) => {
-  const [low = 0, high = 0] = extent(degrees);
-  const margin = Math.max(0, leastSpan - (high - low)) / 2;
-  return [low - margin, high + margin] as const;
-};
 
 /** The camera that shows all the points, or null for none. Memoise it: the map moves for each new one. */
 export const cameraAround = (
   points: readonly LatLng[],
-  {animated = false, leastSpanM = 300}: CameraOptions = {},
+  {animated = false, leastSpanM = 300, marginM = 0}: CameraOptions = {},
 ): MapCamera | null => {
   if (points.length === 0) {
     return null;
   }
-  const leastSpan = leastSpanM / METRES_PER_DEGREE;
-  const [south, north] = widened(
-    points.map(point => point.lat),
-    leastSpan,
-  );
-  const [west, east] = widened(
-    points.map(point => point.lng),
-    leastSpan / Math.cos((south * Math.PI) / 180),
+  const edgesOf = (axis: keyof LatLng, metresPerDegree: number) => {
+    const [low = 0, high = 0] = extent(points, point => point[axis]);
+    const lackingM = leastSpanM - (high - low) * metresPerDegree;
+    const margin = Math.max(marginM, lackingM / 2) / metresPerDegree;
+    return [low - margin, high + margin] as const;
+  };
+  const [south, north] = edgesOf('lat', METRES_PER_DEGREE);
+  const [west, east] = edgesOf(
+    'lng',
+    METRES_PER_DEGREE * Math.cos((south * Math.PI) / 180),
   );
   return {
     southWest: {lat: south, lng: west},
@@ -39,11 +37,18 @@ export const cameraAround = (
   };
 };
 
-export const isInView = (
-  {southWest, northEast}: MapCamera,
-  {lat, lng}: LatLng,
-): boolean =>
+const isInView = ({southWest, northEast}: MapCamera, {lat, lng}: LatLng) =>
   lat >= southWest.lat &&
   lat <= northEast.lat &&
   lng >= southWest.lng &&
   lng <= northEast.lng;
+
+/** The same camera until a point leaves its view, so that the map is still most of the time. */
+export const cameraKeeping = (
+  camera: MapCamera | null,
+  points: readonly LatLng[],
+  options: CameraOptions,
+): MapCamera | null =>
+  camera && points.every(point => isInView(camera, point))
+    ? camera
+    : cameraAround(points, options);

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette, space, TOUCH_DP} from '../../assets/theme';
 import {useServices} from '../../context/ServicesContext';
 import type {MapViewProps} from '../../services/map';
+import PinnedFooter from './PinnedFooter';
 import SlidingSheet, {type SheetStop} from './SlidingSheet';
 
 interface MapWithSheetProps {
@@ -60,11 +61,7 @@ const MapWithSheet = ({
           {children}
         </SlidingSheet>
       </View>
-      {Boolean(footer) && (
-        <View style={[styles.footer, {paddingBottom: bottom + space.md}]}>
-          {footer}
-        </View>
-      )}
+      {Boolean(footer) && <PinnedFooter>{footer}</PinnedFooter>}
     </>
   );
 };
@@ -72,14 +69,6 @@ const MapWithSheet = ({
 const styles = StyleSheet.create({
   room: {flex: 1, overflow: 'hidden', backgroundColor: palette.sand},
   controls: {position: 'absolute', top: space.md, end: space.md, gap: space.sm},
-  footer: {
-    gap: space.sm,
-    paddingTop: space.md,
-    paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderTopColor: palette.divider,
-    backgroundColor: palette.white,
-  },
 });
 
 export default MapWithSheet;

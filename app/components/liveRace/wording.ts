@@ -1,0 +1,58 @@
+import {SPLIT_M, type SpeedUnit} from '@midmar/core';
+import type {TFunction} from 'i18next';
+import type {ColorName} from '../../assets/theme';
+import type {Format} from '../../utils/format';
+import type {Runner} from './runners';
+import type {Split} from './useNewSplits';
+
+interface Headline {
+  figure: string;
+  caption: string;
+  color: ColorName;
+}
+
+/** A camel's one large figure: its speed, or its time once it has finished. */
+export const headlineOf = (
+  {speedMs, finishS}: Runner,
+  t: TFunction,
+  format: Format,
+): Headline =>
+  finishS === null
+    ? {
+        figure: speedMs === null ? '–' : format.speedValue(speedMs),
+        caption: format.speedUnit,
+        color: 'ink',
+      }
+    : {
+        figure: format.raceTime(finishS),
+        caption: t('live.finished'),
+        color: 'tealInk',
+      };
+
+/** `−22 m`, or `+1.4 s` between finishers. */
+export const gapOf = (
+  {behindM, behindS}: Runner,
+  t: TFunction,
+  format: Format,
+): string | null => {
+  if (behindS > 0) {
+    return t('live.behindS', {time: format.seconds(behindS)});
+  }
+  return behindM > 0
+    ? t('live.behindM', {distance: format.metres(behindM)})
+    : null;
+};
+
+/** Whole words and ungrouped digits, which any speech engine reads right. */
+export const spokenSplitOf = (
+  split: Split,
+  speedUnit: SpeedUnit,
+  t: TFunction,
+  format: Format,
+): string =>
+  t('live.spoken.split', {
+    metres: String(split.distanceM),
+    seconds: split.timeS.toFixed(1),
+    speed: format.speedValue(SPLIT_M / split.timeS),
+    unit: t(`live.spoken.${speedUnit}`),
+  });
