@@ -7,7 +7,9 @@ import {selectIsRestored, selectUser} from '../redux/selectors';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import LaunchScreen from '../screens/LaunchScreen';
+import LiveRaceScreen from '../screens/LiveRaceScreen';
 import RegisterScreen from '../screens/RegisterScreen';
+import ReplayScreen from '../screens/ReplayScreen';
 import ResetPasswordScreen from '../screens/ResetPasswordScreen';
 import SignInScreen from '../screens/SignInScreen';
 import SupportScreen from '../screens/SupportScreen';
@@ -44,6 +46,8 @@ const RootNavigator = () => {
           {signedIn ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="LiveRace" component={LiveRaceScreen} />
+              <Stack.Screen name="Replay" component={ReplayScreen} />
               <Stack.Screen
                 name="ChangePassword"
                 component={ChangePasswordScreen}
