@@ -85,7 +85,11 @@ const step = (
     round,
   );
   if (point.distanceM === counted.distanceM) {
-    return {progress, points: [], dropped: 'after_end'};
+    return {
+      progress: {...progress, stoppedBy},
+      points: [],
+      dropped: 'after_end',
+    };
   }
   const weight = Math.min(1, (fix.t - previous.t) / SPEED_SMOOTHING_MS);
   return {

@@ -168,6 +168,11 @@ describe('the result', () => {
     });
   });
 
+  test('gains nothing from a camel that sets off after End', () => {
+    const fixes = [...fixesOf(0, 62, 2, () => 0), fixAt(64, 20), fixAt(66, 22)];
+    expect(measureRun(fixes, roundOf(1000, 60)).distanceM).toBe(0);
+  });
+
   test('is not marked for a gap after the finish', () => {
     const fixes = [...fixesOf(0, 100, 10, steady), fixAt(200, 1200)];
     expect(measureRun(fixes, roundOf(1000)).marks).toEqual([]);
