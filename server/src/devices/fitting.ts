@@ -37,9 +37,7 @@ const recordSwap = async (
     : time.at;
   const isRepeat = known.some(
     swap =>
-      swap.deviceId === deviceId &&
-      swap.camelId === camelId &&
-      (swap.at === at || (time.onArrival && swap.until === null)),
+      swap.deviceId === deviceId && swap.camelId === camelId && swap.at === at,
   );
   const fittings = fittingsOf<Swap & {id: string}>(
     isRepeat ? known : [...known, {id: randomUUID(), deviceId, camelId, at}],
