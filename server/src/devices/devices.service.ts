@@ -16,6 +16,7 @@ import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {Clock} from '../platform/clock.ts';
 import {Throttle, type RateLimit} from '../platform/throttle.ts';
 import {applyEdit} from '../records/apply-edit.ts';
+import {compareNames} from '../records/name-order.ts';
 import {
   findOwned,
   findRepeat,
@@ -30,9 +31,6 @@ import {provisionUnit, rotateSecret} from './inventory.ts';
 import {releaseDevice} from './release.ts';
 
 const FAILED_CLAIMS: RateLimit = {name: 'claim', tries: 10, perS: 15 * 60};
-
-/** Puts "Tracker 2" before "Tracker 10". */
-const names = new Intl.Collator('en', {numeric: true});
 
 @Injectable()
 export class DevicesService {
@@ -50,7 +48,7 @@ export class DevicesService {
     return devices
       .sort(
         (a, b) =>
-          names.compare(a.displayName, b.displayName) ||
+          compareNames(a.displayName, b.displayName) ||
           names.compare(a.serial, b.serial),
       )
       .map(device => this.present(device));
