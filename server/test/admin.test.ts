@@ -1,9 +1,8 @@
 import {execFile} from 'node:child_process';
-import {rm} from 'node:fs/promises';
-import {join} from 'node:path';
-import {build} from 'vite';
+import {dirname, join} from 'node:path';
 import {afterAll, describe, expect, it} from 'vitest';
 import {
+  buildServer,
   createTestDatabase,
   fitStable,
   liveRound,
@@ -11,19 +10,16 @@ import {
   startTestServer,
 } from './support/index.ts';
 
-// The command as it ships. The folder is inside the workspace, so that it finds its packages.
-const root = join(import.meta.dirname, '..');
-const outDir = join(root, 'node_modules', `.admin-test-${process.pid}`);
-await build({root, logLevel: 'silent', build: {outDir}});
-
+const build = await buildServer();
+const script = join(dirname(build.entry.at(-1)), 'admin.js');
 const server = await startTestServer();
-afterAll(() => Promise.all([server.close(), rm(outDir, {recursive: true})]));
+afterAll(() => Promise.all([server.close(), build.remove()]));
 
 const adminOn = (DATABASE_URL, ...words) =>
   new Promise(resolve =>
     execFile(
       process.execPath,
-      [join(outDir, 'admin.js'), ...words],
+      [script, ...words],
       {env: {...process.env, DATABASE_URL}},
       (error, stdout, stderr) =>
         resolve({code: error?.code ?? 0, stdout, stderr}),

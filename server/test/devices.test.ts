@@ -79,6 +79,13 @@ describe('claiming', () => {
 });
 
 describe('renaming', () => {
+  it('lets two devices share a name', async () => {
+    const {api, runners} = await fitStable(server, 2);
+    const twin = {displayName: 'Tracker 1'};
+    await api.devices.update(runners[1].device.id, twin);
+    expect(await api.devices.list()).toMatchObject([twin, twin]);
+  });
+
   it('keeps the name that was given last, not the one that arrived last', async () => {
     const {api, editingAt} = await server.signUp();
     const {id} = await claim(api, 'trackerB');

@@ -1,5 +1,5 @@
 import {SOCKET_UNAUTHORIZED} from '@midmar/core';
-import {afterAll, describe, expect, it, vi} from 'vitest';
+import {afterAll, describe, expect, it} from 'vitest';
 import {Announcer} from '../src/push/announcer.ts';
 import {
   commandedDevice,

@@ -4,7 +4,7 @@ import {
   type CommandKind,
 } from '@midmar/core';
 import {isEqual} from 'es-toolkit';
-import type {CommandEntity} from './command.entity.ts';
+import type {CommandRow} from './command.entity.ts';
 
 /** A reply can be lost, so a command that is safe to repeat is handed out again after this. */
 export const REDELIVER_AFTER_MS = 2000;
@@ -15,12 +15,12 @@ const OPPOSITES: Partial<Record<CommandKind, CommandKind>> = {
 };
 
 export const failed = (
-  command: CommandEntity,
+  command: CommandRow,
   failure: CommandFailure,
-): CommandEntity => ({...command, status: 'failed', failure});
+): CommandRow => ({...command, status: 'failed', failure});
 
 /** The command as it stands at a time, whether or not the sweep has come by. */
-export const asOf = (command: CommandEntity, now: number): CommandEntity => {
+export const asOf = (command: CommandRow, now: number): CommandRow => {
   if (command.status !== 'pending' || now < command.deadlineAt.getTime()) {
     return command;
   }
@@ -35,10 +35,10 @@ export const asOf = (command: CommandEntity, now: number): CommandEntity => {
 
 /** The first answer counts. A late one leaves the command failed, but still says what the device did. */
 export const answered = (
-  command: CommandEntity,
+  command: CommandRow,
   ok: boolean,
   now: number,
-): CommandEntity => {
+): CommandRow => {
   const withAnswer = {...command, answeredAt: new Date(now), carriedOut: ok};
   if (command.status !== 'pending') {
     return command.deliveredAt && !command.answeredAt ? withAnswer : command;
@@ -49,7 +49,7 @@ export const answered = (
 };
 
 export const isDue = (
-  {status, kind, deliveredAt}: CommandEntity,
+  {status, kind, deliveredAt}: CommandRow,
   now: number,
 ): boolean =>
   status === 'pending' &&
@@ -57,19 +57,13 @@ export const isDue = (
     (kind !== 'trigger' && now - deliveredAt.getTime() >= REDELIVER_AFTER_MS));
 
 /** Once collected, a trigger has as long as any other command for its answer to come. */
-export const handedOut = (
-  command: CommandEntity,
-  now: number,
-): CommandEntity => ({
+export const handedOut = (command: CommandRow, now: number): CommandRow => ({
   ...command,
   deliveredAt: new Date(now),
   deadlineAt: new Date(command.createdAt.getTime() + COMMAND_TIMEOUT_MS),
 });
 
-export const contradicts = (
-  newer: CommandEntity,
-  older: CommandEntity,
-): boolean =>
+export const contradicts = (newer: CommandRow, older: CommandRow): boolean =>
   newer.kind === 'applySettings'
     ? older.kind === newer.kind && !isEqual(older.payload, newer.payload)
     : older.kind === OPPOSITES[newer.kind];
@@ -78,7 +72,7 @@ export const contradicts = (
  * When the whip interval starts to run: the last moment at which this trigger
  * can have struck or can still strike, or its creation if it never left.
  */
-export const whipRestsFrom = (trigger: CommandEntity, now: number): number =>
+export const whipRestsFrom = (trigger: CommandRow, now: number): number =>
   asOf(trigger, now).failure === 'not_delivered'
     ? trigger.createdAt.getTime()
     : Math.min(

@@ -62,3 +62,6 @@ export class CommandEntity {
   @Column('boolean')
   carriedOut!: boolean;
 }
+
+/** A command as plain data. Each step of its life makes a new one. */
+export type CommandRow = Readonly<CommandEntity>;

@@ -1,11 +1,8 @@
 import type {DeviceCommand} from '@midmar/core';
 import {asOf} from './command-life.ts';
-import type {CommandEntity} from './command.entity.ts';
+import type {CommandRow} from './command.entity.ts';
 
-export const toCommand = (
-  stored: CommandEntity,
-  now: number,
-): DeviceCommand => {
+export const toCommand = (stored: CommandRow, now: number): DeviceCommand => {
   const command = asOf(stored, now);
   const ackAt = command.status === 'acked' ? command.answeredAt : null;
   return {

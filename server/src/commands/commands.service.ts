@@ -13,7 +13,7 @@ import {Clock} from '../platform/clock.ts';
 import {Sweeper} from '../platform/sweeper.ts';
 import {findOwned, findRepeat, writeAsOwner} from '../records/ownership.ts';
 import {asOf} from './command-life.ts';
-import {CommandEntity} from './command.entity.ts';
+import {CommandEntity, type CommandRow} from './command.entity.ts';
 import {toCommand} from './command.mapper.ts';
 import {issueCommand} from './issue-command.ts';
 import {saveCommands} from './save-commands.ts';
@@ -23,7 +23,7 @@ const SWEEP_EVERY_MS = 1000;
 export type Page = z.infer<typeof pageQuerySchema>;
 
 const failOverdue = async (manager: EntityManager, now: number) => {
-  const overdue = await manager.query<CommandEntity[]>(
+  const overdue = await manager.query<CommandRow[]>(
     `SELECT commands.* FROM devices JOIN commands ON commands."deviceId" = devices.id
      WHERE status = 'pending' AND "deadlineAt" <= $1
      FOR NO KEY UPDATE SKIP LOCKED`,

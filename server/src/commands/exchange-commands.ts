@@ -2,12 +2,11 @@ import type {DeliveredCommand, DeviceReport} from '@midmar/core';
 import {groupBy} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
 import {answered, asOf, handedOut, isDue} from './command-life.ts';
-import type {CommandEntity} from './command.entity.ts';
+import type {CommandRow} from './command.entity.ts';
 import {saveCommands} from './save-commands.ts';
 
-export interface Collector {
+interface Collector {
   deviceId: string;
-  ownerId: string;
   acks: DeviceReport['acks'];
 }
 
@@ -17,7 +16,7 @@ export const hasPendingCommandsSql = (deviceIdColumn: string): string =>
 
 /** What is pending, and each newly answered command with all that came after it. */
 const findConcerned = (manager: EntityManager, collectors: Collector[]) =>
-  manager.query<CommandEntity[]>(
+  manager.query<CommandRow[]>(
     `SELECT * FROM commands WHERE "deviceId" = ANY($1) AND status = 'pending'
      UNION
      SELECT later.* FROM commands named
@@ -31,7 +30,7 @@ const findConcerned = (manager: EntityManager, collectors: Collector[]) =>
   );
 
 /** The newest command of each sort that a device carried out decides, whatever order the answers came in. */
-const confirm = async (manager: EntityManager, commands: CommandEntity[]) => {
+const confirm = async (manager: EntityManager, commands: CommandRow[]) => {
   const done = commands.filter(
     ({carriedOut, kind}) => carriedOut && kind !== 'trigger',
   );

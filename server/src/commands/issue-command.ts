@@ -15,7 +15,7 @@ import type {EntityManager} from 'typeorm';
 import {DeviceEntity} from '../devices/device.entity.ts';
 import {wake} from '../platform/wakeups.ts';
 import {asOf, contradicts, failed} from './command-life.ts';
-import {CommandEntity} from './command.entity.ts';
+import {CommandEntity, type CommandRow} from './command.entity.ts';
 import {saveCommands} from './save-commands.ts';
 import {holdToWhipInterval, softenedTriggers, strikeOf} from './trigger.ts';
 
@@ -42,7 +42,7 @@ const enqueue = async (
   const expiresAt = new Date(
     now + (kind === 'trigger' ? TRIGGER_LIFE_MS : COMMAND_TIMEOUT_MS),
   );
-  const command: CommandEntity = {
+  const command: CommandRow = {
     id,
     ownerId,
     deviceId,

@@ -100,7 +100,7 @@ export class LongPollService implements OnModuleDestroy {
       }
       const deliveries = await exchangeCommands(
         manager,
-        [{deviceId: device.id, ownerId: device.ownerId, acks: []}],
+        [{deviceId: device.id, acks: []}],
         this.clock.now(),
       );
       return deliveries.get(device.id) ?? [];

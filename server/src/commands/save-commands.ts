@@ -1,12 +1,12 @@
 import {uniqBy} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
 import {wake} from '../platform/wakeups.ts';
-import type {CommandEntity} from './command.entity.ts';
+import type {CommandRow} from './command.entity.ts';
 
 /** Stores changed commands, and nudges the owners of those that are no longer pending. */
 export const saveCommands = async (
   manager: EntityManager,
-  commands: CommandEntity[],
+  commands: CommandRow[],
 ): Promise<void> => {
   if (commands.length === 0) {
     return;

@@ -2,7 +2,7 @@ import {Refusal, SETTING_RANGES, type DeviceSettings} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
 import type {DeviceEntity} from '../devices/device.entity.ts';
 import {whipRestsFrom} from './command-life.ts';
-import {CommandEntity} from './command.entity.ts';
+import {CommandEntity, type CommandRow} from './command.entity.ts';
 
 /** The intensity last asked for. A level that came with the trigger can lower it, and never raise it. */
 export const strikeOf = (
@@ -14,9 +14,9 @@ export const strikeOf = (
 
 /** The uncollected triggers, held to an intensity that was lowered after the tap. */
 export const softenedTriggers = (
-  pending: CommandEntity[],
+  pending: CommandRow[],
   device: DeviceEntity,
-): CommandEntity[] =>
+): CommandRow[] =>
   pending
     .filter(({kind, deliveredAt}) => kind === 'trigger' && !deliveredAt)
     .map(trigger => ({...trigger, payload: strikeOf(device, trigger.payload)}));

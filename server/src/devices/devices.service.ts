@@ -49,7 +49,7 @@ export class DevicesService {
       .sort(
         (a, b) =>
           compareNames(a.displayName, b.displayName) ||
-          names.compare(a.serial, b.serial),
+          compareNames(a.serial, b.serial),
       )
       .map(device => this.present(device));
   }

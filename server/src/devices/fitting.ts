@@ -31,7 +31,12 @@ const recordSwap = async (
      WHERE ("deviceId" = $1 OR "camelId" = $2) AND (until IS NULL OR until >= $3)`,
     [deviceId, camelId, new Date(time.at)],
   );
-  const known = rows.map(row => ({...row, at: row.at.getTime()}));
+  const known = rows.map(row => ({
+    id: row.id,
+    deviceId: row.deviceId,
+    camelId: row.camelId,
+    at: row.at.getTime(),
+  }));
   const at = time.onArrival
     ? Math.max(time.at, ...known.map(swap => swap.at + 1))
     : time.at;

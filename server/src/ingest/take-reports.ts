@@ -113,7 +113,6 @@ const deliverCommands = async (
   );
   const collectors = concerned.map(({sender: {device}, acks}) => ({
     deviceId: device.id,
-    ownerId: device.ownerId,
     acks,
   }));
   const deliveries = await exchangeCommands(manager, collectors, now);
