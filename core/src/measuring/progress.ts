@@ -106,6 +106,9 @@ const step = (
   };
 };
 
+const isUnderWay = (progress: Progress): progress is Progress & Footing =>
+  progress.counted !== null;
+
 /** Takes a plausible fix. `previous` is the plausible fix before it. */
 export const moveTo = (
   progress: Progress,
@@ -121,15 +124,17 @@ export const moveTo = (
       dropped: 'before_start',
     };
   }
-  const counted =
-    progress.counted ?? originOf(progress.approach, fix, round.startedAt);
-  if (counted.t > (round.endedAt ?? Infinity)) {
+  if (previous && isUnderWay(progress)) {
+    return step(progress, previous, fix, round);
+  }
+  const origin = originOf(progress.approach, fix, round.startedAt);
+  if (origin.t > (round.endedAt ?? Infinity)) {
     return {progress, points: [], dropped: 'after_end'};
   }
-  const underWay = {...progress, counted};
+  const begun = {...progress, counted: origin};
   const move =
-    previous && fix.t > counted.t
-      ? step(underWay, previous, fix, round)
-      : {progress: underWay, points: []};
-  return progress.counted ? move : {...move, points: [counted, ...move.points]};
+    previous && fix.t > origin.t
+      ? step(begun, previous, fix, round)
+      : {progress: begun, points: []};
+  return {...move, points: [origin, ...move.points]};
 };
