@@ -23,6 +23,7 @@ export const parseRecording = (csv: Buffer | string): RecordedFix[] => {
     .map(delimiter =>
       parse(csv, {
         delimiter,
+        record_delimiter: ['\r\n', '\n', '\r'],
         bom: true,
         relax_column_count: true,
         relax_quotes: true,

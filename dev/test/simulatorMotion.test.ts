@@ -103,6 +103,7 @@ describe('a recording', () => {
   test.each([
     ['as it is', CLEAN],
     ['from Windows', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+    ['with mixed line ends', CLEAN.replace('\n', '\r\n')],
     ['with decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
     ['under a title, in capitals', `Dawn run\n\n${CLEAN.toUpperCase()},,,\n`],
     [
