@@ -1,6 +1,8 @@
 import {fileURLToPath} from 'node:url';
 import {build, createServer, type InlineConfig, preview} from 'vite';
 
+export const PREVIEW_HOST = '127.0.0.1';
+
 const CONFIG: InlineConfig = {
   configFile: fileURLToPath(
     new URL('../preview/vite.config.ts', import.meta.url),
@@ -15,7 +17,7 @@ const listening = (
   port: number,
   headers?: Record<string, string>,
 ) => ({
-  host: '127.0.0.1',
+  host: PREVIEW_HOST,
   port,
   strictPort: true,
   proxy: {

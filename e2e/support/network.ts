@@ -12,6 +12,7 @@ export const connect = async (
   const folder = process.env.E2E_PREVIEW_DIR as string;
   const preview = await serveBuiltPreview(folder, apiUrl, headers);
   const {port} = preview.httpServer.address() as AddressInfo;
+  const url = `http://127.0.0.1:${port}`;
   const sockets = new Set<Socket>();
   let isCut = false;
 
@@ -32,12 +33,14 @@ export const connect = async (
         return route.fulfill({path: join(folder, file)});
       },
     );
+    // Chromium takes a page served this way for a public one, which must ask to reach loopback.
+    await context.grantPermissions(['local-network-access'], {origin: url});
     isCut = true;
     sockets.forEach(socket => socket.destroy());
   };
 
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
     /** The phone knows that it has no network. */
     goOffline: async () => {
       await cut();
