@@ -1,6 +1,7 @@
 import {PortalProvider} from '@gorhom/portal';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {palette} from '../assets/theme';
+import Notifier from '../components/root/Notifier';
 import {useFormat} from '../context/FormatContext';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsRestored, selectUser} from '../redux/selectors';
@@ -70,6 +71,7 @@ const RootNavigator = () => {
             </>
           )}
         </Stack.Navigator>
+        {signedIn && <Notifier />}
       </PortalProvider>
     </NavigationContainer>
   );

@@ -92,6 +92,12 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
       measure(seconds.toFixed(decimals), 's'),
     /** `12 s`, `4 min`, `3 h` or `2 days` */
     span,
+    /** `14 min` or `2 h 5 min` */
+    minutes: (minutes: number) =>
+      (minutes < 60
+        ? ''
+        : `${measure(number(Math.floor(minutes / 60)), 'h')} `) +
+      measure(minutes % 60, 'min'),
     /** `12 s ago` */
     ago: (when: When, now: number) =>
       t('units.ago', {span: span(now - moment(when).valueOf())}),

@@ -17,6 +17,8 @@ interface MapWithSheetProps {
   footer?: ReactNode;
   /** How much of the map the sheet covers at first, from 0 to 1. */
   restingShare?: number;
+  /** Leaves the sheet's place to a card. */
+  sheetHidden?: boolean;
 }
 
 const LOWERED_DP = 112;
@@ -28,6 +30,7 @@ const MapWithSheet = ({
   children,
   footer,
   restingShare = 0.56,
+  sheetHidden,
 }: MapWithSheetProps) => {
   const {MapView} = useServices();
   const {bottom} = useSafeAreaInsets();
@@ -57,9 +60,11 @@ const MapWithSheet = ({
         }>
         <MapView {...map} {...view} />
         <View style={styles.controls}>{controls}</View>
-        <SlidingSheet heightsDp={heightsDp} stop={stop} onStop={setStop}>
-          {children}
-        </SlidingSheet>
+        {!sheetHidden && (
+          <SlidingSheet heightsDp={heightsDp} stop={stop} onStop={setStop}>
+            {children}
+          </SlidingSheet>
+        )}
       </View>
       {Boolean(footer) && <PinnedFooter>{footer}</PinnedFooter>}
     </>

@@ -3,6 +3,8 @@ export {default as common} from './common';
 export {default as edits} from './edits';
 export {default as failures} from './failures';
 export {default as live} from './live';
+export {default as map} from './map';
+export {default as notifications} from './notifications';
 export {default as problems} from './problems';
 export {default as settings} from './settings';
 export {default as units} from './units';

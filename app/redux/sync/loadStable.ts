@@ -7,10 +7,11 @@ export const loadUser = async (scope: UserScope) => {
   accept({user: await scope.api.me.get()});
 };
 
-export const loadDevices = async (scope: UserScope) => {
+const listDevices = async (scope: UserScope) => {
   const accept = beginRead(scope);
   const devices = await scope.api.devices.list();
   accept({devices: replacing(scope.getState().records.devices, devices)});
+  return devices;
 };
 
 /** With the devices, which say what each camel wears. */
@@ -18,9 +19,18 @@ export const loadCamels = async (scope: UserScope) => {
   const accept = beginRead(scope);
   const [camels] = await Promise.all([
     scope.api.camels.list({includeDeleted: true}),
-    loadDevices(scope),
+    listDevices(scope),
   ]);
   accept({camels: replacing(scope.getState().records.camels, camels)});
+};
+
+/** With the camels, if one that wears a device was added on another phone. */
+export const loadDevices = async (scope: UserScope) => {
+  const devices = await listDevices(scope);
+  const {camels} = scope.getState().records;
+  if (devices.some(({camelId}) => camelId !== null && !camels[camelId])) {
+    await loadCamels(scope);
+  }
 };
 
 export const loadRecentNotes = async (scope: UserScope) => {

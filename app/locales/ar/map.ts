@@ -1,0 +1,33 @@
+import type {ArabicOf} from '../arabicOf';
+import type english from '../en/map';
+
+export default {
+  label: 'خريطة هجنك',
+  nearest: 'الأقرب: {{name}}، {{distance}}',
+  you: 'أنت',
+  seen: 'آخر موقع {{ago}}',
+  noPosition: 'لا موقع بعد',
+  noPositionBody: 'لم يرسل جهازها أي موقع. تأكد أنه يعمل وتحت سماء مكشوفة.',
+  satellite: 'عرض القمر الصناعي',
+  standard: 'عرض الخريطة',
+  showAll: 'إظهار الكل',
+  openCamel: 'صفحة المطية',
+  empty: {
+    title: 'لا هجن على الخريطة',
+    body: 'ركّب جهازًا على مطية لتظهر هنا.',
+    action: 'إلى الأجهزة',
+  },
+  route: {
+    action: 'المسار',
+    approximate: 'خط مستقيم، تقريبي',
+    travel: 'وسيلة الوصول',
+    walk: 'مشيًا',
+    drive: 'بالسيارة',
+    locating: 'جارٍ تحديد موقعك…',
+    noSignal: 'تعذّر على الهاتف تحديد موقعه. تأكد من تشغيل خدمة الموقع.',
+  },
+  access: {
+    title: 'يلزم إذن الوصول إلى الموقع',
+    reason: 'من دونه تعرض الخريطة هجنك فقط، ولا يمكنها رسم مسار من مكانك.',
+  },
+} satisfies ArabicOf<typeof english>;
