@@ -39,8 +39,9 @@ const readAccount =
       dispatch(recordsReceived(records));
       dispatch(openScope(account, storage));
       context.inbox.handTo({
-        afterSeq: pushCursor,
-        onDelivered: seq => void storage.savePushCursor(seq).catch(ignore),
+        cursor: pushCursor,
+        onDelivered: cursor =>
+          void storage.savePushCursor(cursor).catch(ignore),
       });
     };
   };

@@ -35,6 +35,7 @@ export const selectCamels = createSelector([selectCamelsById], camels =>
   sort(
     Object.values(camels).filter(camel => !camel.deleted),
     camel => sortKeyOf(camel.name),
+    camel => camel.createdAt,
   ),
 );
 
@@ -43,7 +44,11 @@ export const selectCamel = lookUp(selectCamelsById);
 
 /** By name. */
 export const selectDevices = createSelector([selectDevicesById], devices =>
-  sort(Object.values(devices), device => sortKeyOf(device.displayName)),
+  sort(
+    Object.values(devices),
+    device => sortKeyOf(device.displayName),
+    device => device.serial,
+  ),
 );
 
 export const selectDevice = lookUp(selectDevicesById);

@@ -4,15 +4,17 @@ import type {ClockReading} from '../../services/server/client';
 
 /** Server processes differ a little, and every change of the offset redraws screens. */
 const TOLERANCE_MS = 250;
+/** The floor is stored, so it follows the server's clock in steps and not with every reply. */
+const FLOOR_STEP_MS = 60_000;
 
 export interface ClockState {
   /** The server's clock minus the phone's. */
   offsetMs: number;
   /** The next edit is stamped later than this, whatever the phone's clock does. */
-  lastEditAt: number;
+  stampFloor: number;
 }
 
-const initialState: ClockState = {offsetMs: 0, lastEditAt: 0};
+const initialState: ClockState = {offsetMs: 0, stampFloor: 0};
 
 export const clockSlice = createSlice({
   name: 'clock',
@@ -20,7 +22,7 @@ export const clockSlice = createSlice({
   reducers: {
     clockRestored: (_, {payload}: PayloadAction<ClockState>) => payload,
     editStamped: (state, {payload}: PayloadAction<number>) => {
-      state.lastEditAt = payload;
+      state.stampFloor = payload;
     },
     /** A reply only bounds the offset, so a slow one cannot spoil a good estimate. */
     clockRead: (state, {payload}: PayloadAction<ClockReading>) => {
@@ -34,7 +36,10 @@ export const clockSlice = createSlice({
       }
       // The server ignored a stamp from the future, so later ones need not pass it.
       const now = payload.receivedAt + state.offsetMs;
-      state.lastEditAt = editTimeOf(state.lastEditAt, now).at;
+      state.stampFloor = editTimeOf(state.stampFloor, now).at;
+      if (payload.serverTime > state.stampFloor + FLOOR_STEP_MS) {
+        state.stampFloor = payload.serverTime;
+      }
     },
   },
 });

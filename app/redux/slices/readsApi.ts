@@ -48,6 +48,7 @@ export const readsApi = createApi({
   reducerPath: 'reads',
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: TAGS,
+  refetchOnMountOrArgChange: true,
   endpoints: build => ({
     camels: build.query(caching(stable.loadCamels)),
     devices: build.query(caching(stable.loadDevices, 'devices')),

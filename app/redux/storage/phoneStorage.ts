@@ -3,6 +3,7 @@ import pLimit, {type LimitFunction} from 'p-limit';
 import type {QueuedEdit, RefusedEdit} from '../../models/edit';
 import {ApiFailure} from '../../models/failure';
 import type {RecordUpdate, Tables} from '../../models/records';
+import type {PushCursor} from '../../services/server/pushInbox';
 import type {ClockState} from '../slices/clockSlice';
 import type {QueueState} from '../slices/queueSlice';
 import type {SessionState} from '../slices/sessionSlice';
@@ -54,7 +55,9 @@ const createUserStorage = (
           cache.read().catch((): RecordUpdate => ({})),
           readEntry(storage, cursorKey),
         ]);
-        const pushCursor = typeof cursor === 'number' ? cursor : undefined;
+        const pushCursor = hasFields(cursor, 'seq', 'sentAt')
+          ? (cursor as PushCursor)
+          : null;
         return {queue, records, pushCursor};
       }),
     /** On a full phone the cache makes way, since the server can give it again. */
@@ -72,8 +75,8 @@ const createUserStorage = (
         storage.removeItem(queueFolder + editId).catch(storageFailed),
       ),
     saveCache: (tables: Tables) => inTurn(() => cache.save(tables)),
-    savePushCursor: (seq: number) =>
-      inTurn(() => storage.setItem(cursorKey, String(seq))),
+    savePushCursor: (cursor: PushCursor) =>
+      inTurn(() => storage.setItem(cursorKey, JSON.stringify(cursor))),
     erase: () =>
       inTurn(async () => {
         const queueKeys = await keysUnder(storage, queueFolder);

@@ -1,9 +1,13 @@
+import {selectIsOffline} from '../selectors/session';
 import type {RootState} from '../store/state';
 
 const FIRST_RETRY_MS = 1000;
 
 /** For work whose failure needs no telling: it is tried again at the next occasion. */
 export const ignore = (): undefined => undefined;
+
+export const isOnlineAndOpen = (state: RootState) =>
+  !selectIsOffline(state) && state.connection.inForeground;
 
 interface Observable {
   getState: () => RootState;
@@ -40,6 +44,7 @@ export const createBackOff = (retry: () => void, maxMs: number) => {
         Math.max(atLeastMs, waitMs * (0.75 + Math.random() / 4)),
       );
     },
+    cancel: () => clearTimeout(timer),
     reset: () => {
       failures = 0;
       clearTimeout(timer);

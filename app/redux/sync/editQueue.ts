@@ -24,7 +24,7 @@ const PASSING: FailureCode[] = [
 const nextStamp = ({clock, queue}: RootState) =>
   Math.max(
     Date.now() + clock.offsetMs,
-    clock.lastEditAt + 1,
+    clock.stampFloor + 1,
     (queue.unsent.at(-1)?.editedAt ?? 0) + 1,
   );
 

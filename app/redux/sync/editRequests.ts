@@ -56,9 +56,9 @@ export const requestEdit = async (
     case 'updateCamel':
       return {camels: put(await api.camels.update(id, edit.content))};
     case 'deleteCamel': {
-      await dropped(api.camels, id);
+      const gone = await dropped(api.camels, id);
       const camel = scope.getState().records.camels[id];
-      return {camels: put(camel && asDeleted(camel))};
+      return {camels: camel ? put(asDeleted(camel)) : gone};
     }
     case 'setPhoto': {
       const jpeg = await scope.services.files

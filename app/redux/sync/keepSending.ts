@@ -4,7 +4,7 @@ import {createBackOff, ignore} from './background';
 import {sendEdits} from './editQueue';
 import type {UserScope} from './userScope';
 
-const MAX_RETRY_MS = 60_000;
+const MAX_RETRY_MS = 30_000;
 
 /** Nothing depends on these, and a throttle or a thin link can hold one up for long. */
 const canWait = ({kind}: Edit) =>
@@ -15,6 +15,7 @@ export const keepSending = (scope: UserScope) => {
   let isSending = false;
   let isStopped = false;
   let isWoken = false;
+  let hurried: Edit | undefined;
 
   const sendAll = async () => {
     try {
@@ -56,6 +57,14 @@ export const keepSending = (scope: UserScope) => {
 
   return {
     wake,
+    /** Cuts the wait short, but only once for each edit, which may itself be what breaks the link. */
+    hurry: () => {
+      const [next] = scope.getState().queue.unsent;
+      if (next !== hurried) {
+        hurried = next;
+        wake();
+      }
+    },
     stop: () => {
       isStopped = true;
       backOff.reset();

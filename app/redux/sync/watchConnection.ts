@@ -29,9 +29,19 @@ const keepProbing = (store: AppStore) => {
     }
   };
   const backOff = createBackOff(() => void probe(), MAX_PROBE_WAIT_MS);
-  const stopObserving = observe(store, needsProbing, isNeeded =>
-    isNeeded ? backOff.schedule() : backOff.reset(),
-  );
+  let steadySince = 0;
+  const stopObserving = observe(store, needsProbing, isNeeded => {
+    if (!isNeeded) {
+      steadySince = Date.now();
+      backOff.cancel();
+      return;
+    }
+    // Each return sets off a refresh, so a link that keeps failing is asked less and less often.
+    if (Date.now() - steadySince > MAX_PROBE_WAIT_MS) {
+      backOff.reset();
+    }
+    backOff.schedule();
+  });
   return {
     probeNow: () => {
       if (needsProbing(store.getState())) {

@@ -52,12 +52,19 @@ export const createClient = ({url, adapter}: ServerLink) => {
     transitional: {clarifyTimeoutError: true},
   });
 
+  let sentCount = 0;
+  let latestAnswered = 0;
+
   return async (
     request: ApiRequest,
     {token, onAnswer, onSilence}: CallOptions,
   ): Promise<unknown> => {
+    const number = ++sentCount;
     const unanswered = (error?: unknown) => {
-      onSilence();
+      // An answer to a later request says more about the link than this silence.
+      if (number > latestAnswered) {
+        onSilence();
+      }
       throw new ApiFailure(silenceOf(error));
     };
     const sentAt = Date.now();
@@ -78,6 +85,7 @@ export const createClient = ({url, adapter}: ServerLink) => {
     const isOurs = !Number.isNaN(serverTime);
     // A download may come from the phone's HTTP cache, with an old time on it.
     if (isOurs && !request.responseType) {
+      latestAnswered = Math.max(latestAnswered, number);
       onAnswer({serverTime, sentAt, receivedAt: Date.now()});
     }
     if (isOurs && reply.status < 300) {

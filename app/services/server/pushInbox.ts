@@ -1,10 +1,16 @@
 import type {PushMessage, PushReceiver} from '@midmar/core';
 
+export type PushCursor = Pick<PushMessage, 'seq' | 'sentAt'>;
+
 interface Reader {
-  /** The `seq` of the last message taken in. */
-  afterSeq: number | undefined;
-  onDelivered: (seq: number) => void;
+  /** The last message taken in. */
+  cursor: PushCursor | null;
+  onDelivered: (cursor: PushCursor) => void;
 }
+
+/** A server restored from a backup uses numbers again, and only the time tells such a message from a repeat. */
+const isAfter = (cursor: PushCursor | null, {seq, sentAt}: PushMessage) =>
+  !cursor || seq > cursor.seq || sentAt > cursor.sentAt;
 
 /** The receiving end of the server's push feed: each message once, held until someone listens. */
 export const createPushInbox = () => {
@@ -17,7 +23,7 @@ export const createPushInbox = () => {
       return;
     }
     for (const message of held.splice(0)) {
-      reader?.onDelivered(message.seq);
+      reader?.onDelivered({seq: message.seq, sentAt: message.sentAt});
       listeners.forEach(listener => listener(message));
     }
   };
@@ -30,15 +36,15 @@ export const createPushInbox = () => {
 
   return {
     onMessage,
-    afterSeq: () => reader?.afterSeq,
+    afterSeq: () => reader?.cursor?.seq,
     /** What was held for the last user is never shown to the next. */
     handTo: (next: Reader | null) => {
       reader = next;
       held = [];
     },
     accept: (message: PushMessage) => {
-      if (reader && message.seq > (reader.afterSeq ?? -1)) {
-        reader.afterSeq = message.seq;
+      if (reader && isAfter(reader.cursor, message)) {
+        reader.cursor = message;
         held.push(message);
         deliver();
       }
