@@ -1,4 +1,5 @@
 export {createMemoryServer} from '../../../dev/memoryServer';
+export * from './faults';
 export * from './phone';
 export * from './records';
 export * from './services';

@@ -31,16 +31,14 @@ export const addRaceDay = async (owner, server) => {
   return {camel, device, race, round};
 };
 
-/** Holds back the replies to one route. The returned function lets them through. */
-export const holdReplies = (link, route) => {
-  let release;
-  const until = new Promise(resolve => (release = resolve));
-  link.fault = request => (request.route === route ? {until} : undefined);
-  return release;
-};
-
-/** The fault befalls the next requests to a route, and no later ones. */
-export const failNext = (link, route, fault, times = 1) => {
-  link.fault = request =>
-    request.route === route && times-- > 0 ? fault : undefined;
+/** Runs the round of `addRaceDay` at 10 m/s to its finish. */
+export const runRound = async (owner, {round, camel}) => {
+  const start = Date.parse((await owner.api.rounds.start(round.id)).startedAt);
+  jest.setSystemTime(start + 102_000);
+  owner.track(
+    camel.id,
+    Array.from({length: 52}, (_, step) =>
+      fixAt(start + step * 2000, step * 20),
+    ),
+  );
 };
