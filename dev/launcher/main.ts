@@ -21,6 +21,10 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   process.on(signal, () => process.exit());
 }
 
+// npm hands a SIGTERM to its shell, which ends without handing it on.
+const shellPid = process.ppid;
+setInterval(() => process.ppid === shellPid || process.exit(), 250);
+
 try {
   const recording =
     track === undefined
