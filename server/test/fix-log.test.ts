@@ -96,3 +96,13 @@ it('takes reports while a long reader holds up the dropping of a day, and drops 
   expect(await countOf('fixes')).toBe(2);
   expect(await dayTableCount()).toBe(4);
 });
+
+it('takes a fix whose day was taken away behind its back', async () => {
+  const [{report}] = (await fitStable(server)).runners;
+  const fixes = [fixAt(clock.now() - 9 * DAY_MS, 0)];
+  const table = `fixes_${fixes[0].t.slice(0, 10).replaceAll('-', '')}`;
+  await report({fixes});
+  await database.query(`DROP TABLE ${table}`);
+  await report({fixes});
+  expect(await countOf(table)).toBe(1);
+});

@@ -1,6 +1,6 @@
 import {MAX_FIXES_PER_REPORT} from '@midmar/core';
 import {countBy, range} from 'es-toolkit';
-import {afterAll, describe, expect, it, onTestFinished} from 'vitest';
+import {afterAll, describe, expect, it, onTestFinished, vi} from 'vitest';
 import {readFixes} from '../src/fix-log/fix-log.ts';
 import {createServer, readSettings} from '../src/index.ts';
 import {IngestService} from '../src/ingest/ingest.service.ts';
@@ -253,6 +253,27 @@ describe('reports that share a transaction', () => {
       });
     },
   );
+
+  it('get 503 when their connection is cut, and are taken when sent again', async () => {
+    const {api, round, t0, report} = await underWay(server);
+    const send = () => report({fixes: gallop(t0, {forS: 20})});
+    await database.transaction(async manager => {
+      await manager.query('LOCK TABLE round_points');
+      const refusal = send().catch(error => error);
+      const cutWaiters = () =>
+        manager.query(
+          `SELECT pg_terminate_backend(pid) FROM pg_locks
+           WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`,
+        );
+      await vi.waitFor(
+        async () => expect(await cutWaiters()).toHaveLength(1),
+        8000,
+      );
+      expect(await refusal).toMatchObject({status: 503, retryAfterS: 2});
+    });
+    await send();
+    expect(await api.rounds.feed(round.id)).toMatchObject({lastSeq: 3});
+  });
 
   it('are committed before their server shuts down', async () => {
     const other = await secondServer();

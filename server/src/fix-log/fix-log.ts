@@ -1,5 +1,6 @@
 import type {Fix, TimeSpan} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {queryPrepared} from '../database/query-prepared.ts';
 import {epochMsOf, timestampOf} from './epoch-sql.ts';
 
 export interface DeviceFixes {
@@ -61,7 +62,8 @@ export const appendFixes = async (
       speed: speedMs && Math.fround(speedMs),
     })),
   );
-  const stored = await manager.query<{sourceId: number; times: number[]}[]>(
+  const stored = await queryPrepared<{sourceId: number; times: number[]}>(
+    manager,
     APPEND,
     [JSON.stringify(rows)],
   );

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {FIX_LOG_DAYS} from '@midmar/core';
 import {range} from 'es-toolkit';
+import pg from 'pg';
 import {DataSource, type EntityManager} from 'typeorm';
 import {Clock} from '../platform/clock.ts';
 import {Sweeper} from '../platform/sweeper.ts';
@@ -16,6 +17,12 @@ const dayOf = (t: number) => Math.floor(t / DAY_MS);
 const startOf = (day: number) => new Date(day * DAY_MS).toISOString();
 const tableOf = (day: number) =>
   `fixes_${startOf(day).slice(0, 10).replaceAll('-', '')}`;
+
+/** A row that fits no partition violates a check that has no name. */
+const isMissingDay = (error: unknown) =>
+  error instanceof pg.DatabaseError &&
+  error.code === '23514' &&
+  !error.constraint;
 
 const dropDaysBefore = async (manager: EntityManager, day: number) => {
   // `detaching` is null for a table that was detached and then not dropped.
@@ -50,15 +57,31 @@ export class FixPartitions {
   ) {
     sweeper.every(UPKEEP_EVERY_MS, 'keep the fix log’s days', async () => {
       await this.cover(
-        range(DAYS_AHEAD + 1).map(days => ({t: clock.now() + days * DAY_MS})),
+        range(DAYS_AHEAD + 1).map(days => clock.now() + days * DAY_MS),
       );
       await this.dropExpired();
     });
   }
 
-  /** Makes any day that these fixes lack. Call it outside a transaction. */
-  async cover(fixes: readonly {t: number}[]): Promise<void> {
-    for (const {t} of fixes) {
+  /** Runs a transaction that logs fixes of these times, having made any day that they lack. */
+  async withDaysFor<T>(
+    times: number[],
+    transact: () => Promise<T>,
+  ): Promise<T> {
+    await this.cover(times);
+    return transact().catch(async (error: unknown) => {
+      if (!isMissingDay(error)) {
+        throw error;
+      }
+      // A restored backup, or a process with another clock, took a day away.
+      this.knownDays.clear();
+      await this.cover(times);
+      return transact();
+    });
+  }
+
+  private async cover(times: number[]): Promise<void> {
+    for (const t of times) {
       const day = dayOf(t);
       if (!this.knownDays.has(day)) {
         await this.attach(day);

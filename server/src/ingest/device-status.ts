@@ -6,6 +6,7 @@ import {
   type Fix,
 } from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {queryPrepared} from '../database/query-prepared.ts';
 import {timestampOf} from '../fix-log/epoch-sql.ts';
 import type {Announcement} from '../push/announcer.ts';
 
@@ -80,6 +81,6 @@ export const saveStatuses = async (
   devices: DeviceStatus[],
 ): Promise<void> => {
   if (devices.length > 0) {
-    await manager.query(SAVE, [JSON.stringify(devices)]);
+    await queryPrepared(manager, SAVE, [JSON.stringify(devices)]);
   }
 };

@@ -1,11 +1,12 @@
 import {EventEmitter, once} from 'node:events';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {Refusal} from '@midmar/core';
-import {chunk, clamp, TimeoutError, withTimeout} from 'es-toolkit';
+import {chunk, clamp, TimeoutError, withTimeout, zip} from 'es-toolkit';
 import {isOutage} from '../database/failures.ts';
 
 const RETRY_AFTER_S = 2;
 const LONGEST_PAUSE_MS = 100;
+const ANSWERS_PER_TURN = 4;
 
 /** `busy` asks for another try shortly. */
 export type Outcome<Reply> = Reply | Refusal | 'busy';
@@ -99,9 +100,7 @@ export class GroupCommit<Job, Reply extends object> {
         () => this.commit(batch.map(({job}) => job)),
         this.limits.patienceMs,
       );
-      batch.forEach((waiter, index) =>
-        this.conclude(waiter, outcomes[index] as Outcome<Reply>),
-      );
+      void this.concludeAll(zip(batch, outcomes));
     } catch (error) {
       await this.recover(batch, error);
     }
@@ -128,6 +127,16 @@ export class GroupCommit<Job, Reply extends object> {
     }
     for (const half of chunk(batch, Math.ceil(batch.length / 2))) {
       await this.run(half);
+    }
+  }
+
+  // A few at a time, so that the next batch's statements run while these answers are written.
+  private async concludeAll(
+    results: [Waiter<Job, Reply>, Outcome<Reply>][],
+  ): Promise<void> {
+    for (const few of chunk(results, ANSWERS_PER_TURN)) {
+      few.forEach(([waiter, outcome]) => this.conclude(waiter, outcome));
+      await nextTurn();
     }
   }
 

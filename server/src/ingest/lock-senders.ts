@@ -1,5 +1,6 @@
 import type {EntityManager} from 'typeorm';
 import {hasPendingCommandsSql} from '../commands/exchange-commands.ts';
+import {queryPrepared} from '../database/query-prepared.ts';
 import {epochMsOf} from '../fix-log/epoch-sql.ts';
 import type {Runner} from '../live/advance-rounds.ts';
 import type {Entry} from '../live/entries.ts';
@@ -74,10 +75,10 @@ const LOCK_ROUNDS = `
 
 // A statement of its own, so that it sees all that was committed before the devices were locked.
 const lockRounds = async (manager: EntityManager, devices: LockedDevice[]) => {
-  const [{rounds, senders}] = await manager.query<[Surroundings]>(LOCK_ROUNDS, [
+  const [{rounds, senders}] = (await queryPrepared(manager, LOCK_ROUNDS, [
     devices.map(({id}) => id),
     devices.map(({ownerId}) => ownerId),
-  ]);
+  ])) as [Surroundings];
   const locked = new Map(rounds?.map(round => [round.id, round]));
   return senders.map(({sourceId, hasCommands, entry}, index): Recognition => {
     const device = devices[index] as LockedDevice;
@@ -96,7 +97,7 @@ export const lockSenders = async (
   manager: EntityManager,
   digests: string[],
 ): Promise<Map<string, Recognition>> => {
-  const units = await manager.query<UnitRow[]>(LOCK_DEVICES, [digests]);
+  const units = await queryPrepared<UnitRow>(manager, LOCK_DEVICES, [digests]);
   const devices = units.flatMap(({device}) => device ?? []);
   const senders = devices.length > 0 ? await lockRounds(manager, devices) : [];
   const byDevice = new Map(

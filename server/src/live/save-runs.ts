@@ -1,6 +1,7 @@
 import {trailLengthOf, type RunUpdate} from '@midmar/core';
 import {uniq} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
+import {queryPrepared} from '../database/query-prepared.ts';
 import {timestampOf} from '../fix-log/epoch-sql.ts';
 import type {Entry} from './entries.ts';
 import type {StartedRound} from './started-round.ts';
@@ -90,7 +91,8 @@ export const saveRuns = async (
     version: round.version,
     state: update.state,
   }));
-  await manager.query(
+  await queryPrepared(
+    manager,
     SAVE,
     [counters, entries, points].map(rows => JSON.stringify(rows)),
   );

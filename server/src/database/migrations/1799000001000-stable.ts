@@ -84,7 +84,7 @@ export class Stable1799000001000 implements MigrationInterface {
         "deadlineAt" timestamptz,
         "lastSeq" integer NOT NULL DEFAULT 0,
         version integer NOT NULL DEFAULT 0
-      ) WITH (fillfactor = 70);
+      ) WITH (fillfactor = 40);
       CREATE INDEX rounds_race ON rounds ("raceId");
       CREATE INDEX rounds_owner_started ON rounds ("ownerId", "startedAt");
       CREATE UNIQUE INDEX rounds_one_live ON rounds ("ownerId") WHERE status = 'live';
