@@ -6,8 +6,8 @@ import {ErasedWithOwner, OwnedRecord} from '../records/owned-record.ts';
 @Entity('notes')
 @ErasedWithOwner('notes')
 @Index('notes_owner_written', ['ownerId', 'createdAt', 'arrival'])
+@Index('notes_camel_ratings', ['camelId', 'createdAt', 'arrival', 'rating'])
 export class NoteEntity extends OwnedRecord {
-  @Index('notes_camel')
   @ForeignKey(() => CamelEntity, {name: 'notes_camel_fk', onDelete: 'CASCADE'})
   @Column('uuid')
   camelId!: string;

@@ -47,10 +47,10 @@ export class RoundsService {
       .innerJoin(
         RaceEntity,
         'race',
-        'race.id = round.raceId AND race.ownerId = round.ownerId',
+        'race.id = round.raceId AND race.ownerId = :ownerId',
+        {ownerId},
       )
       .where({
-        ownerId,
         ...(raceId && {raceId: Any(raceId)}),
         ...(status && {status}),
       })

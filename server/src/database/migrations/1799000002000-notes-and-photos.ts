@@ -15,7 +15,7 @@ export class NotesAndPhotos1799000002000 implements MigrationInterface {
         arrival bigserial
       );
       CREATE INDEX notes_owner_written ON notes ("ownerId", "createdAt", arrival);
-      CREATE INDEX notes_camel ON notes ("camelId");
+      CREATE INDEX notes_camel_ratings ON notes ("camelId", "createdAt", arrival, rating);
       CREATE INDEX notes_race ON notes ("raceId");
 
       CREATE TABLE photos (
