@@ -34,10 +34,9 @@ export class AuthService {
     address: string,
   ): Promise<SignedIn> {
     await this.throttle.spend(ACCOUNT_LIMITS.registrationsByAddress, address);
-    const user: UserEntity = {
+    const user = this.database.manager.create(UserEntity, {
       id: randomUUID(),
       createdAt: this.clock.date(),
-      editStamps: {},
       email,
       passwordHash: await slowHashOf(password),
       displayName: displayName || nameIn(email),
@@ -46,7 +45,7 @@ export class AuthService {
       notifyRoundStart: true,
       notifyRoundEnd: true,
       notifyLowBattery: true,
-    };
+    });
     try {
       return await this.database.transaction(async manager => {
         await manager.insert(UserEntity, user);

@@ -46,13 +46,13 @@ export class SupportService {
       if (repeat) {
         return toSupportMessage(repeat);
       }
-      const message = {
+      const message = manager.create(SupportMessageEntity, {
         id: id ?? randomUUID(),
         ownerId,
         text,
         appVersion: appVersion || null,
         createdAt: this.clock.date(),
-      };
+      });
       await manager.insert(SupportMessageEntity, message);
       await this.outbox.queue(manager, {
         ownerId,
