@@ -1,5 +1,6 @@
 export {default as account} from './account';
 export {default as common} from './common';
+export {default as devices} from './devices';
 export {default as edits} from './edits';
 export {default as failures} from './failures';
 export {default as live} from './live';

@@ -1,0 +1,51 @@
+import type {Device} from '@midmar/core';
+import Check from 'lucide-react-native/icons/check';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../context/FormatContext';
+import {useCamelNames} from '../../utils/useCamelWords';
+import ListRow from '../shared/ListRow';
+import Pill from '../shared/Pill';
+import Row from '../shared/Row';
+import Touchable from '../shared/Touchable';
+import DeviceBadge from './DeviceBadge';
+
+interface DeviceChoiceProps {
+  device: Device;
+  fitted: boolean;
+  onPress: () => void;
+}
+
+const DeviceChoice = ({device, fitted, onPress}: DeviceChoiceProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const nameOf = useCamelNames();
+  const {displayName, type, batteryPct, camelId} = device;
+  return (
+    <Touchable onPress={onPress}>
+      <Row gap="md">
+        <DeviceBadge type={type} />
+        <View style={styles.words}>
+          <ListRow
+            title={displayName}
+            detail={format.facts(
+              camelId
+                ? t('devices.on', {name: nameOf(camelId)})
+                : t('devices.notFitted'),
+              batteryPct !== null && format.percent(batteryPct),
+            )}>
+            {fitted && (
+              <Pill tone="good" icon={Check} text={t('devices.swap.fitted')} />
+            )}
+          </ListRow>
+        </View>
+      </Row>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  words: {flex: 1},
+});
+
+export default DeviceChoice;

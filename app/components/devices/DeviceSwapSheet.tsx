@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Unlink from 'lucide-react-native/icons/unlink';
+import {useTranslation} from 'react-i18next';
+import {assignDevice} from '../../redux/actions/devices';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectCamel} from '../../redux/selectors';
+import {useAction} from '../../utils/useAction';
+import Button from '../shared/Button';
+import FailureSheet from '../shared/FailureSheet';
+import Sheet from '../shared/Sheet';
+import DeviceChoices from './DeviceChoices';
+
+interface DeviceSwapSheetProps {
+  camelId: string;
+  onClose: () => void;
+  /** The user chose a device for the camel. */
+  onFitted?: () => void;
+}
+
+/** Fits a device to a camel in one tap, or takes it off. */
+const DeviceSwapSheet = ({
+  camelId,
+  onClose,
+  onFitted,
+}: DeviceSwapSheetProps) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {name, deviceId: wornId} =
+    useAppSelector(state => selectCamel(state, camelId)) ?? {};
+
+  const swap = useAction(async (deviceId: string, wearerId: string | null) => {
+    await dispatch(assignDevice(deviceId, wearerId));
+    if (wearerId) {
+      onFitted?.();
+    }
+    onClose();
+  });
+
+  const onAdd = () => {
+    onClose();
+    navigation.navigate('AddDevice', {camelId});
+  };
+
+  // In the list's place, since a long list would scroll a notice out of view.
+  if (swap.failure) {
+    return <FailureSheet failure={swap.failure} onClose={swap.dismiss} />;
+  }
+  return (
+    <Sheet title={t('devices.swap.title', {name})} onClose={onClose}>
+      <DeviceChoices
+        camelId={camelId}
+        onChoose={device => swap.run(device.id, camelId)}
+      />
+      {wornId && (
+        <Button
+          kind="outline"
+          icon={Unlink}
+          title={t('devices.swap.takeOff')}
+          onPress={() => swap.run(wornId, null)}
+        />
+      )}
+      <Button
+        kind="quiet"
+        icon={Plus}
+        title={t('devices.add.title')}
+        onPress={onAdd}
+      />
+    </Sheet>
+  );
+};
+
+export default DeviceSwapSheet;
