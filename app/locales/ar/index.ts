@@ -1,10 +1,13 @@
 export {default as account} from './account';
+export {default as camels} from './camels';
 export {default as common} from './common';
 export {default as devices} from './devices';
 export {default as edits} from './edits';
 export {default as failures} from './failures';
+export {default as form} from './form';
 export {default as live} from './live';
 export {default as map} from './map';
+export {default as notes} from './notes';
 export {default as notifications} from './notifications';
 export {default as problems} from './problems';
 export {default as settings} from './settings';

@@ -1,0 +1,49 @@
+import type {ArabicOf} from '../arabicOf';
+import type english from '../en/form';
+
+export default {
+  title: 'المستوى',
+  distance: 'المسافة',
+  best: {
+    running: 'أفضل توقيت ركض',
+    elapsed: 'أفضل توقيت من البدء',
+  },
+  fallback:
+    'لم تُرصد انطلاقة المطية في أي ركضة على هذه المسافة، فهذه التوقيتات محسوبة من البدء.',
+  latest: 'آخر توقيت',
+  lastKm: 'الكيلو الأخير',
+  runs_zero: 'لا ركضات',
+  runs_one: 'ركضة واحدة',
+  runs_two: 'ركضتان',
+  runs_few: '{{count}} ركضات',
+  runs_many: '{{count}} ركضة',
+  runs_other: '{{count}} ركضة',
+  trend: 'تطور التوقيت',
+  trendHint: 'الأدنى أسرع',
+  trendLabel: 'التوقيتات على {{distance}}، من {{first}} إلى {{last}}',
+  none: 'لا توجد ركضات بعد. يظهر أفضل توقيت وتطوره بعد أول شوط منتهٍ.',
+  untimed: 'لم تكتمل أي ركضة على هذه المسافة بتسجيل سليم.',
+  oneRun: 'يظهر التطور بعد ركضة ثانية بتوقيت على هذه المسافة.',
+  past: {
+    title: 'المشاركات',
+    none: 'لا توجد مشاركات بعد. يظهر هنا كل شوط منتهٍ.',
+  },
+  compare: {
+    start: 'مقارنة الركضات',
+    action: 'مقارنة',
+    pick: 'اختر من {{least}} إلى {{most}} للمقارنة',
+    picked: 'اخترت {{picked}} من {{most}}',
+  },
+  ranking: {
+    title: 'التصنيف',
+    invitation: 'الأسرع في كل مسافة',
+    fastest: 'الأسرع',
+    empty: {
+      title: 'لا توجد توقيتات بعد',
+      body: 'أكمل شوطًا لتُصنَّف هجنك هنا حسب أفضل توقيتاتها.',
+    },
+    noMatch: 'ليس لأي مطية من هذه الفئة توقيت على هذه المسافة.',
+    noRunningTimes:
+      'لم تُرصد الانطلاقة في أي ركضة على هذه المسافة. جرّب التوقيت من البدء.',
+  },
+} satisfies ArabicOf<typeof english>;

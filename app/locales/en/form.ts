@@ -1,0 +1,42 @@
+export default {
+  title: 'Form',
+  distance: 'Distance',
+  best: {
+    running: 'Best running time',
+    elapsed: 'Best time from Start',
+  },
+  fallback:
+    'No run at this distance shows the camel’s own break, so these times count from Start.',
+  latest: 'Latest',
+  lastKm: 'Last km',
+  runs_one: '{{count}} run',
+  runs_other: '{{count}} runs',
+  trend: 'Trend',
+  trendHint: 'Lower is faster',
+  trendLabel: 'Times over {{distance}}, from {{first}} to {{last}}',
+  none: 'No runs yet. Bests and trends appear after the first finished round.',
+  untimed: 'No run at this distance was finished with a clean recording.',
+  oneRun: 'A trend needs a second timed run at this distance.',
+  past: {
+    title: 'Past races',
+    none: 'No past races yet. Each finished round is listed here.',
+  },
+  compare: {
+    start: 'Compare runs',
+    action: 'Compare',
+    pick: 'Pick {{least}} to {{most}} to compare',
+    picked: '{{picked}} of {{most}} picked',
+  },
+  ranking: {
+    title: 'Ranking',
+    invitation: 'Who is fastest at each distance',
+    fastest: 'Fastest',
+    empty: {
+      title: 'No times yet',
+      body: 'Finish a round, and your camels are ranked here by their best times.',
+    },
+    noMatch: 'No camel of this class has a time at this distance.',
+    noRunningTimes:
+      'No run at this distance shows a camel’s own break. Try the time from Start.',
+  },
+};

@@ -1,0 +1,26 @@
+export default {
+  title: 'Notes',
+  add: 'Add note',
+  newTitle: 'New note',
+  editTitle: 'Edit note',
+  none: 'No notes yet. Rate a run while it is fresh in your mind.',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  tapToRate: 'Tap a star',
+  text: 'Note (optional)',
+  length: '{{used}} of {{limit}}',
+  race: {
+    link: 'Link to a race',
+    linked: 'Linked race',
+    unlink: 'Remove the link',
+    search: 'Search races',
+    none: 'There are no races to link yet.',
+    noMatch: 'No race matches that.',
+    more: 'Search by name, track or date to find the other races.',
+  },
+  remove: {
+    action: 'Delete note',
+    title: 'Delete this note?',
+    body: 'Its rating will no longer count in the average.',
+  },
+};
