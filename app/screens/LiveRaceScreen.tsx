@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import LiveRound from '../components/liveRace/LiveRound';
 import RunningClock from '../components/liveRace/RunningClock';
 import UnloadedFeed from '../components/liveRace/UnloadedFeed';
+import {useIsCramped} from '../components/liveRace/useIsCramped';
 import {useIsCutOff} from '../components/liveRace/useIsCutOff';
 import {useKeepAwake} from '../components/liveRace/useKeepAwake';
 import {useMoment} from '../components/liveRace/useMoment';
@@ -14,18 +15,21 @@ import EmptyState from '../components/shared/EmptyState';
 import Screen from '../components/shared/Screen';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
-import {useAppSelector, useRoundFeed} from '../redux/hooks';
+import {useAppSelector, useCamels, useRoundFeed} from '../redux/hooks';
 import {selectRace, selectRound} from '../redux/selectors';
 
 const LiveRaceScreen = ({navigation, route}: ScreenProps<'LiveRace'>) => {
   const {raceId, roundId} = route.params;
   const {t} = useTranslation();
   const format = useFormat();
+  const cramped = useIsCramped();
   const race = useAppSelector(state => selectRace(state, raceId));
   const round = useAppSelector(state => selectRound(state, roundId));
   const feed = useRoundFeed(roundId);
   const moment = useMoment(roundId, feed);
   const cutOff = useIsCutOff(feed);
+  // A camel may have been added on another phone.
+  useCamels();
   useKeepAwake(round?.status === 'live');
 
   const finished = round?.status === 'finished';
@@ -40,7 +44,7 @@ const LiveRaceScreen = ({navigation, route}: ScreenProps<'LiveRace'>) => {
   const header = {
     title: round?.name ?? t('live.title'),
     subtitle: format.facts(
-      race?.name !== round?.name && race?.name,
+      !cramped && race?.name !== round?.name && race?.name,
       round && format.metres(round.distanceM),
     ),
   };

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
 import Txt from '../shared/Txt';
+import {useIsCramped} from './useIsCramped';
 
 interface HeaderClockProps {
   elapsedS: number;
@@ -11,7 +12,7 @@ interface HeaderClockProps {
 const HeaderClock = ({elapsedS}: HeaderClockProps) => (
   <Txt
     role="timer"
-    variant="display"
+    variant={useIsCramped() ? 'figure' : 'display'}
     color="white"
     maxFontSizeMultiplier={1}
     style={styles.clock}>
@@ -20,7 +21,7 @@ const HeaderClock = ({elapsedS}: HeaderClockProps) => (
 );
 
 const styles = StyleSheet.create({
-  clock: {paddingHorizontal: space.sm},
+  clock: {paddingEnd: space.sm},
 });
 
 export default memo(HeaderClock);

@@ -4,7 +4,9 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../shared/Button';
+import IconButton from '../shared/IconButton';
 import Row from '../shared/Row';
+import {useIsCramped} from './useIsCramped';
 
 interface LiveActionsProps {
   driving: boolean;
@@ -20,15 +22,22 @@ const LiveActions = ({
   onEnd,
 }: LiveActionsProps) => {
   const {t} = useTranslation();
+  const cramped = useIsCramped();
+  const icon = driving ? ListOrdered : Car;
+  const title = t(driving ? 'live.leaderboard' : 'live.driving.open');
   return (
     <Row gap="md">
-      <Button
-        grow
-        kind="outline"
-        icon={driving ? ListOrdered : Car}
-        title={t(driving ? 'live.leaderboard' : 'live.driving.open')}
-        onPress={onSwitchView}
-      />
+      {cramped ? (
+        <IconButton floating icon={icon} label={title} onPress={onSwitchView} />
+      ) : (
+        <Button
+          grow
+          kind="outline"
+          icon={icon}
+          title={title}
+          onPress={onSwitchView}
+        />
+      )}
       <Button
         grow
         icon={CircleStop}

@@ -11,6 +11,7 @@ import ProgressBar from './ProgressBar';
 import RunnerFigures from './RunnerFigures';
 import type {Runner} from './runners';
 import SignalPill from './SignalPill';
+import {useIsCramped} from './useIsCramped';
 import {gapOf, headlineOf} from './wording';
 
 interface RunnerRowProps extends Runner {
@@ -30,6 +31,8 @@ const RunnerRow = ({
   const {camelId, name, lane, place, distanceM, finishS} = runner;
   const gap = gapOf(runner, t, format);
   const headline = headlineOf(runner, t, format);
+  const cramped = useIsCramped();
+  const figures = <RunnerFigures distanceM={distanceM} finishS={finishS} />;
   return (
     <View role="listitem">
       <Touchable
@@ -52,7 +55,7 @@ const RunnerRow = ({
                 )
               )}
             </Row>
-            <RunnerFigures distanceM={distanceM} finishS={finishS} />
+            {!cramped && figures}
           </View>
           <View style={styles.headline}>
             <Txt
@@ -67,6 +70,7 @@ const RunnerRow = ({
             </Txt>
           </View>
         </Row>
+        {cramped && figures}
         <ProgressBar lane={lane} share={distanceM / roundDistanceM} />
       </Touchable>
     </View>

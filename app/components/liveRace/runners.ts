@@ -77,7 +77,8 @@ export const runnersOf = (
     const {endedAt} = clock;
     const heard = heardAt(standing);
     const signalLost = isSignalLost(standing, clock, at);
-    const hasSpeed = heard !== null && !signalLost && endedAt === null;
+    const hasSpeed =
+      heard !== null && !signalLost && at < (endedAt ?? Infinity);
     return {
       camelId,
       name: nameOf(camelId),

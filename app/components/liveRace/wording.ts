@@ -5,7 +5,7 @@ import type {Format} from '../../utils/format';
 import type {Runner} from './runners';
 import type {Split} from './useNewSplits';
 
-interface Headline {
+export interface Headline {
   figure: string;
   caption: string;
   color: ColorName;
