@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {chromiumOptions} from './support/chromium.ts';
+import {TIME_ZONE} from './support/server.ts';
 
 // Workers inherit it, so runs that overlap keep their files apart.
 process.env.E2E_RUN ??= `run-${process.pid}`;
@@ -15,7 +16,7 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     viewport: {width: 390, height: 800},
     deviceScaleFactor: process.env.SCREENSHOTS_DIR ? 2 : 1,
-    timezoneId: 'Asia/Dubai',
+    timezoneId: TIME_ZONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -40,7 +40,7 @@ const fitDevices = async (stable: Stable) => {
 /** A camel's fixes in the form that it had then, breaking just after `startedAt`. */
 export const fixesOfRun = (
   {runner, lane}: WornUnit,
-  {distanceM, pullsUp, hasGap}: Omit<DemoRound, 'name' | 'fields'>,
+  {distanceM, effort = 1, pullsUp, hasGap}: Omit<DemoRound, 'name' | 'fields'>,
   startedAt: number,
   daysAgo: number,
 ) => {
@@ -54,7 +54,7 @@ export const fixesOfRun = (
     brokeAt: startedAt + Math.round(chance.between(400, 1600)),
     distanceM: runner.name === pullsUp ? (distanceM * 2) / 3 : distanceM,
     // Twice as far is about 3% slower.
-    paceMs: (paceKmh / 3.6) * (distanceM / 5000) ** -0.045,
+    paceMs: effort * (paceKmh / 3.6) * (distanceM / 5000) ** -0.045,
   });
   const inGap = (t: number) => Math.floor((t - startedAt) / MINUTE_MS) === 3;
   return runner.name === hasGap ? fixes.filter(({t}) => !inGap(t)) : fixes;

@@ -5,6 +5,8 @@ export interface DemoRound {
   name: string;
   distanceM: number;
   fields: Field[];
+  /** The share of race pace asked for. Absent: all of it. */
+  effort?: number;
   /** The camel that stops at two thirds of the distance. */
   pullsUp?: string;
   /** The camel whose tracker records nothing for a while. */
@@ -40,7 +42,7 @@ const GALLOP: DemoRound = {
   distanceM: 2000,
   fields: ['laqaya', 'haqayeq'],
 };
-const TRIAL: DemoRound = {...LAQAYA, name: 'Time trial'};
+const TRIAL: DemoRound = {...LAQAYA, name: 'Time trial', effort: 0.98};
 
 const training = (daysAgo: number, round: DemoRound): Meeting => ({
   daysAgo,

@@ -42,6 +42,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   server: async ({workerServer}, use) => {
     await workerServer.beginTest();
     await use(workerServer);
+    await workerServer.endTest();
   },
 
   owner: async ({server, language}, use) => {

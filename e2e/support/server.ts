@@ -2,8 +2,12 @@ import {fork} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import type {HardwareType} from '@midmar/core';
+import {clientOf} from '@midmar/server/testing/client';
 import {createBirpc} from 'birpc';
 import type {ServerControls} from './serverProcess.ts';
+
+/** Of the phones, and of the demo stable's days. */
+export const TIME_ZONE = 'Asia/Dubai';
 
 /** The real server, from source, with its own database and SMTP server. */
 export const startServer = async (settings: NodeJS.ProcessEnv = {}) => {
@@ -14,6 +18,7 @@ export const startServer = async (settings: NodeJS.ProcessEnv = {}) => {
       execArgv: ['--import', '@swc-node/register/esm-register'],
       // The compiler takes its decorator settings from this folder's tsconfig.json.
       cwd: new URL('../../server', import.meta.url),
+      env: {...process.env, TZ: TIME_ZONE},
       serialization: 'advanced',
     },
   );
@@ -49,6 +54,13 @@ export const startServer = async (settings: NodeJS.ProcessEnv = {}) => {
     /** An unclaimed unit: its serial, type and secret. */
     provision: (type?: HardwareType) => controls.provision(type),
     nextMailTo: (address: string) => controls.nextMailTo(address),
+    /** The demo stable in a new account. Its camels run any round that starts. */
+    seedDemo: async () => {
+      const login = await controls.seedDemo();
+      const {token} = await clientOf(addresses.url).api.auth.login(login);
+      return {...login, api: clientOf(addresses.url, token).api};
+    },
+    endTest: () => controls.stopDemos(),
     close: async () => {
       child.disconnect();
       await exited;

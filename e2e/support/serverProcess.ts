@@ -1,6 +1,12 @@
 // Playwright's compiler cannot load Nest's decorators, so the server has a process of its own.
+import {randomBytes} from 'node:crypto';
 import type {HardwareType} from '@midmar/core';
-import {SettableClock} from '@midmar/dev/demo';
+import {
+  DEMO_LOGIN,
+  seedDemoStable,
+  SettableClock,
+  startRaceDay,
+} from '@midmar/dev/demo';
 import {
   provisionDevice,
   startMailServer,
@@ -20,9 +26,20 @@ const server = await startTestServer(
   {clock},
 );
 
+const raceDays: {stop: () => Promise<void>}[] = [];
+
 const controls = {
   provision: (type?: HardwareType) => provisionDevice(server.database, type),
   nextMailTo: mail.nextMailTo,
+  seedDemo: async () => {
+    const tag = randomBytes(4).toString('hex');
+    const login = {...DEMO_LOGIN, email: `trainer-${tag}@example.com`};
+    const demoServer = {...server, clock};
+    const {units} = await seedDemoStable(demoServer, login, tag.toUpperCase());
+    raceDays.push(await startRaceDay(demoServer, units));
+    return login;
+  },
+  stopDemos: () => Promise.all(raceDays.splice(0).map(day => day.stop())),
   shiftClock: async (offsetMs: number) => {
     clock.offsetMs = offsetMs;
     await server.sweep();
