@@ -29,8 +29,11 @@ export type StackRoutes = {
   Ranking: {distanceM?: number};
   AddDevice: {camelId?: string};
   DeviceDetail: {deviceId: string};
+  FitDevice: {deviceId: string};
+  PhoneSetup: {deviceId: string; secret: string};
   Race: {raceId: string};
   RaceBuilder: {raceId?: string};
+  RoundForm: {raceId: string; roundId?: string};
   QuickRun: {camelId?: string};
   LiveRace: {raceId: string; roundId: string};
   RaceResults: {raceId: string; roundId: string; camelId?: string};
