@@ -3,6 +3,8 @@ const UNTRANSPILED = [
   '@react-native[^/]*',
   'react-native[^/]*',
   '@react-navigation',
+  '@mhpdev',
+  '@sayem314',
   'standard-navigation',
   '@reduxjs',
   'react-redux',
