@@ -20,6 +20,9 @@ type When = number | string;
 /** The calendar day in the phone's time zone, as the server stores it. */
 export const dayOf = (when: When): string => moment(when).format('YYYY-MM-DD');
 
+const daysBetween = (when: When, now: number) =>
+  moment.utc(dayOf(now)).diff(moment.utc(dayOf(when)), 'days');
+
 const grouped = new Intl.NumberFormat('en-US');
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -38,6 +41,7 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
   const metres = (distanceM: number) =>
     measure(number(Math.round(distanceM)), 'm');
   const date = (when: When) => local(when).format('D MMM YYYY');
+  const nearDays = [t('units.today'), t('units.yesterday')];
 
   const span = (ms: number) => {
     const seconds = Math.max(0, Math.floor(ms / 1000));
@@ -109,9 +113,14 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     /** `9 Jan` */
     shortDate: (when: When) => local(when).format('D MMM'),
     /** `Today`, `Yesterday` or the date. */
-    day: (when: When, now: number) => {
-      const daysAgo = moment(dayOf(now)).diff(dayOf(when), 'days');
-      return [t('units.today'), t('units.yesterday')][daysAgo] ?? date(when);
+    day: (when: When, now: number) =>
+      nearDays[daysBetween(when, now)] ?? date(when),
+    /** `Today`, `Yesterday` or `3 days ago`, by the calendar. */
+    daysSince: (when: When, now: number) => {
+      const count = Math.max(0, daysBetween(when, now));
+      return (
+        nearDays[count] ?? t('units.ago', {span: t('units.days', {count})})
+      );
     },
     /** `06:12` */
     time: (when: When) => local(when).format('HH:mm'),

@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {FlatList, type FlatListProps} from 'react-native';
 import {useBodyStyle} from '../../utils/useBodyStyle';
 
@@ -5,7 +6,7 @@ import {useBodyStyle} from '../../utils/useBodyStyle';
 const ListBody = <Item,>({
   contentContainerStyle,
   ...list
-}: FlatListProps<Item>) => (
+}: FlatListProps<Item> & {ref?: Ref<FlatList<Item>>}) => (
   <FlatList
     keyboardShouldPersistTaps="handled"
     initialNumToRender={8}
