@@ -10,5 +10,8 @@ export {default as map} from './map';
 export {default as notes} from './notes';
 export {default as notifications} from './notifications';
 export {default as problems} from './problems';
+export {default as races} from './races';
+export {default as results} from './results';
 export {default as settings} from './settings';
+export {default as training} from './training';
 export {default as units} from './units';

@@ -1,0 +1,46 @@
+import {SPLIT_M, type RunSummary} from '@midmar/core';
+import {least} from 'd3-array';
+
+/** A 500 m split, or the shorter one that ends a run. */
+export interface Stretch {
+  fromM: number;
+  lengthM: number;
+  timeS: number;
+  /** A gap in the recording touches it. */
+  estimated: boolean;
+}
+
+export const hasData = (run: RunSummary): boolean =>
+  !run.marks.includes('no_data');
+
+export const stretchesOf = (run: RunSummary): Stretch[] => {
+  const {splits, gapSplits, lastStretch, marks} = run;
+  const stretches = splits.map((timeS, index) => ({
+    fromM: index * SPLIT_M,
+    lengthM: SPLIT_M,
+    timeS,
+    estimated: gapSplits.includes(index),
+  }));
+  if (lastStretch) {
+    stretches.push({
+      fromM: splits.length * SPLIT_M,
+      lengthM: Math.round(lastStretch.distanceM),
+      timeS: lastStretch.timeS,
+      // A gap may run on from the last split, and one that no split holds lies here.
+      estimated:
+        gapSplits.includes(splits.length - 1) ||
+        (marks.includes('gap') && gapSplits.length === 0),
+    });
+  }
+  return stretches;
+};
+
+/** The fastest full split that was really measured, if there is another to beat. */
+export const bestSplitOf = (stretches: Stretch[]): Stretch | undefined => {
+  const measured = stretches.filter(
+    ({lengthM, estimated}) => lengthM === SPLIT_M && !estimated,
+  );
+  return measured.length > 1
+    ? least(measured, split => split.timeS)
+    : undefined;
+};

@@ -1,0 +1,79 @@
+import type {ArabicOf} from '../arabicOf';
+import type english from '../en/results';
+
+export default {
+  title: 'النتائج',
+  rounds: 'أشواط هذا السباق',
+  order: 'ترتيب الوصول',
+  place: 'المركز {{place}}',
+  previous: 'المطية السابقة',
+  next: 'المطية التالية',
+  position: '{{position}} من {{field}}',
+  showAll: 'عرض الكل ({{field}})',
+  totalTime: 'التوقيت الكلي',
+  whichTime: 'نوع التوقيت',
+  basis: {running: 'توقيت الركض', elapsed: 'التوقيت من البدء'},
+  since: {running: 'من انطلاقة المطية', elapsed: 'من البدء'},
+  noRunningTime: 'لم تُرصد الانطلاقة أو النهاية',
+  runningTimeOf: 'الركض {{time}}',
+  distance: 'المسافة',
+  average: 'المتوسط',
+  topSpeed: 'أعلى سرعة',
+  topSpeedOf: 'أعلى سرعة {{speed}}',
+  newBest: 'أفضل توقيت جديد',
+  bestBy: {
+    running: 'أفضل توقيت جديد على {{distance}} بتوقيت الركض.',
+    elapsed: 'أفضل توقيت جديد على {{distance}} بالتوقيت من البدء.',
+    both: 'أفضل توقيت جديد على {{distance}}، بتوقيت الركض وبالتوقيت من البدء.',
+  },
+  unfinished: 'لم تُكمل الشوط',
+  unfinishedWhy: 'انتهى الشوط وقد سُجّل {{covered}} من {{distance}}.',
+  mark: {
+    no_data: 'لا توجد بيانات',
+    gap: 'انقطاع في التسجيل',
+    no_fix_at_start: 'لا موقع عند البدء',
+  },
+  markWhy: {
+    no_data:
+      'لم يصل أي موقع أثناء الشوط. إذا أرسل جهاز التتبع الركضة لاحقًا فيمكنك حفظها من صفحة المطية.',
+    gap: 'لم يُسجَّل جزء من الركضة. التوقيتات التي بجانبها ≈ تقديرية، ولا تُحتسب النتيجة أفضل توقيت.',
+    no_fix_at_start:
+      'وصل أول موقع بعد البدء بمدة، فقد يكون التوقيت أطول من الواقع. لا تُحتسب النتيجة أفضل توقيت.',
+  },
+  chart: {
+    title: 'السرعة على طول المسافة',
+    hint: 'المس الرسم لقراءته',
+    summary:
+      '{{name}}: أعلى سرعة {{fastest}} عند {{fastestAt}}، و{{last}} عند {{lastAt}}.',
+  },
+  splits: {
+    title: 'المقاطع',
+    each: 'كل {{distance}}',
+    last: 'آخر {{distance}}',
+    best: 'الأسرع',
+  },
+  unofficial: 'توقيتات GPS غير رسمية.',
+  map: 'مسار {{name}}',
+  start: 'البداية',
+  addNote: 'إضافة ملاحظة',
+  addNoteFor: 'إضافة ملاحظة أو تقييم: {{name}}',
+  replay: 'الإعادة',
+  draft: {
+    title: 'لا توجد نتائج بعد',
+    body: 'لم يبدأ هذا الشوط.',
+    action: 'فتح السباق',
+  },
+  live: {
+    title: 'الشوط جارٍ',
+    body: 'تظهر النتائج هنا عند انتهاء الشوط.',
+    action: 'المتابعة المباشرة',
+  },
+  share: {
+    title: 'مشاركة النتائج',
+    picture: 'مشاركة الصورة',
+    csv: {title: 'جدول بيانات CSV', detail: 'الشوط كاملًا، لبرنامج إكسل'},
+    gpx: {title: 'المسارات GPX', detail: 'مسار كل مطية، لتطبيقات الخرائط'},
+    online: 'يأتي الملفان من الخادم، فيلزمهما اتصال بالإنترنت.',
+    offline: 'أنت غير متصل. يلزم الملفين اتصال بالإنترنت.',
+  },
+} satisfies ArabicOf<typeof english>;
