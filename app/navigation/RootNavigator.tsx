@@ -5,10 +5,12 @@ import Notifier from '../components/root/Notifier';
 import {useFormat} from '../context/FormatContext';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsRestored, selectUser} from '../redux/selectors';
+import CamelFormScreen from '../screens/CamelFormScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import LaunchScreen from '../screens/LaunchScreen';
 import LiveRaceScreen from '../screens/LiveRaceScreen';
+import NoteFormScreen from '../screens/NoteFormScreen';
 import RegisterScreen from '../screens/RegisterScreen';
 import ReplayScreen from '../screens/ReplayScreen';
 import ResetPasswordScreen from '../screens/ResetPasswordScreen';
@@ -47,6 +49,8 @@ const RootNavigator = () => {
           {signedIn ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="CamelForm" component={CamelFormScreen} />
+              <Stack.Screen name="NoteForm" component={NoteFormScreen} />
               <Stack.Screen name="LiveRace" component={LiveRaceScreen} />
               <Stack.Screen name="Replay" component={ReplayScreen} />
               <Stack.Screen

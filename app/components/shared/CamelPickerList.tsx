@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCamelSearch} from '../../utils/useCamelSearch';
 import CamelPickerRow, {type PickerRowOptions} from '../camels/CamelPickerRow';
-import CamelSearchBar from '../camels/CamelSearchBar';
-import ListBody from './ListBody';
+import SearchableCamels from '../camels/SearchableCamels';
 import Notice from './Notice';
 
 interface CamelPickerListProps extends PickerRowOptions {
@@ -26,22 +25,19 @@ const CamelPickerList = ({
   const {t} = useTranslation();
   const search = useCamelSearch(camels);
   return (
-    <>
-      <CamelSearchBar search={search} withSex={withSex} />
-      <ListBody
-        data={search.matches}
-        keyExtractor={camel => camel.id}
-        renderItem={({item}) => <CamelPickerRow camel={item} {...row} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Notice
-            text={t(
-              camels.length > 0 ? 'camels.noMatch.title' : 'camels.empty.title',
-            )}
-          />
-        }
-      />
-    </>
+    <SearchableCamels
+      search={search}
+      withSex={withSex}
+      renderItem={({item}) => <CamelPickerRow camel={item} {...row} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Notice
+          text={t(
+            camels.length > 0 ? 'camels.noMatch.title' : 'camels.empty.title',
+          )}
+        />
+      }
+    />
   );
 };
 

@@ -2,11 +2,18 @@ import type {ArabicOf} from '../arabicOf';
 import type english from '../en/notes';
 
 export default {
-  title: 'الملاحظات',
+  latest: 'آخر ملاحظة',
+  count_zero: 'لا ملاحظات',
+  count_one: 'ملاحظة واحدة',
+  count_two: 'ملاحظتان',
+  count_few: '{{count}} ملاحظات',
+  count_many: '{{count}} ملاحظة',
+  count_other: '{{count}} ملاحظة',
   add: 'إضافة ملاحظة',
   newTitle: 'ملاحظة جديدة',
   editTitle: 'تعديل الملاحظة',
-  none: 'لا توجد ملاحظات بعد. قيّم الركضة وهي حاضرة في ذهنك.',
+  none: 'لا توجد ملاحظات بعد',
+  noneBody: 'قيّم الركضة وهي حاضرة في ذهنك.',
   stars_zero: 'بلا نجوم',
   stars_one: 'نجمة واحدة',
   stars_two: 'نجمتان',

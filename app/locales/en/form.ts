@@ -18,8 +18,8 @@ export default {
   untimed: 'No run at this distance was finished with a clean recording.',
   oneRun: 'A trend needs a second timed run at this distance.',
   past: {
-    title: 'Past races',
-    none: 'No past races yet. Each finished round is listed here.',
+    none: 'No past races yet',
+    noneBody: 'Each finished round is listed here.',
   },
   compare: {
     start: 'Compare runs',
@@ -29,7 +29,6 @@ export default {
   },
   ranking: {
     title: 'Ranking',
-    invitation: 'Who is fastest at each distance',
     fastest: 'Fastest',
     empty: {
       title: 'No times yet',

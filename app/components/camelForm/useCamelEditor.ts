@@ -1,0 +1,64 @@
+import {
+  birthYearProblem,
+  camelProfileSchema,
+  type Camel,
+  type CamelProfile,
+} from '@midmar/core';
+import {useState} from 'react';
+import {createCamel, updateCamel} from '../../redux/actions/camels';
+import {useAppDispatch} from '../../redux/hooks';
+import {changedFrom} from '../../redux/sync/editInput';
+import {fieldErrorOf, useSchemaForm} from '../../utils/useSchemaForm';
+import {useServerNow} from '../../utils/useServerNow';
+import {usePhotoChoice} from './usePhotoChoice';
+
+const typedOf = (camel: Camel | undefined) => ({
+  name: camel?.name ?? '',
+  sex: camel?.sex ?? 'female',
+  birthYear: String(camel?.birthYear ?? ''),
+  breed: camel?.breed ?? '',
+  registrationNo: camel?.registrationNo ?? '',
+  microchipNo: camel?.microchipNo ?? '',
+  ownerLabel: camel?.ownerLabel ?? '',
+});
+
+/** Sends only what the user changed, so that another phone's edit of another field survives. */
+export const useCamelEditor = (
+  camel: Camel | undefined,
+  onSaved: () => void,
+) => {
+  const dispatch = useAppDispatch();
+  const now = useServerNow(60_000);
+  const photo = usePhotoChoice(camel);
+  // If the photo cannot be stored, Save is tapped again and must not make a second camel.
+  const [saved, setSaved] = useState<(CamelProfile & {id: string}) | undefined>(
+    camel,
+  );
+
+  const {form, submit} = useSchemaForm(
+    camelProfileSchema,
+    typedOf(camel),
+    async (profile): Promise<void> => {
+      const problem = birthYearProblem(profile.birthYear, now);
+      if (problem) {
+        form.setError('birthYear', fieldErrorOf(problem), {shouldFocus: true});
+        return;
+      }
+      const id = await dispatch(
+        saved
+          ? updateCamel(saved.id, changedFrom(saved, profile))
+          : createCamel(profile),
+      );
+      setSaved({...profile, id});
+      await photo.saveTo(id);
+      onSaved();
+    },
+  );
+
+  return {
+    form,
+    photo,
+    submit,
+    isUnsaved: (form.formState.isDirty || photo.isChanged) && !submit.pending,
+  };
+};

@@ -1,0 +1,70 @@
+import type {Camel} from '@midmar/core';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  StyleSheet,
+  View,
+  type FlatList,
+  type FlatListProps,
+} from 'react-native';
+import {space} from '../../assets/theme';
+import type {CamelSearch} from '../../utils/useCamelSearch';
+import ListBody from '../shared/ListBody';
+import SearchField from '../shared/SearchField';
+import CamelFilters from './CamelFilters';
+
+interface SearchableCamelsProps extends Omit<FlatListProps<Camel>, 'data'> {
+  search: CamelSearch;
+  withSex?: boolean;
+}
+
+const idOf = (camel: Camel) => camel.id;
+
+/** The camels that match, under a search field and filters that stay in view. */
+const SearchableCamels = ({
+  search,
+  withSex,
+  ...list
+}: SearchableCamelsProps) => {
+  const {t} = useTranslation();
+  const scroller = useRef<FlatList<Camel>>(null);
+  const {query, ageClass, sex} = search;
+
+  useEffect(() => {
+    scroller.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query, ageClass, sex]);
+
+  return (
+    <>
+      <View style={styles.bar}>
+        <SearchField
+          label={t('camels.search')}
+          value={query}
+          onChange={search.setQuery}
+        />
+        <CamelFilters search={search} withSex={withSex} />
+      </View>
+      <ListBody
+        ref={scroller}
+        data={search.matches}
+        keyExtractor={idOf}
+        // Each keystroke may replace every row that is drawn.
+        windowSize={3}
+        contentContainerStyle={styles.rows}
+        {...list}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  rows: {paddingTop: space.xs},
+});
+
+export default SearchableCamels;
