@@ -93,3 +93,28 @@ test('a simulated device reports and obeys', async ({owner}) => {
     .poll(() => owner.api.commands.get(id))
     .toMatchObject({status: 'acked'});
 });
+
+test('the demo stable’s camels run a round that starts', async ({
+  server,
+  phone,
+}) => {
+  const demo = await server.seedDemo();
+  await phone.set({notifications: 'granted'});
+  await phone.signIn(demo);
+  const [sprint] = await demo.api.rounds.list();
+
+  await demo.api.rounds.start(sprint.id);
+
+  await expect
+    .poll(async () =>
+      (await phone.records()).notifications.map(({title}) => title),
+    )
+    .toContain('Round started');
+  await snap(phone.page, 'notification');
+  await expect
+    .poll(async () => {
+      const {standings} = await demo.api.rounds.feed(sprint.id);
+      return standings.filter(({distanceM}) => distanceM > 10).length;
+    })
+    .toBe(4);
+});
