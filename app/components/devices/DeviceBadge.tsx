@@ -3,9 +3,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Bot from 'lucide-react-native/icons/bot';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import {StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/theme';
-import Icon from '../shared/Icon';
+import IconTile from '../shared/IconTile';
 
 interface DeviceBadgeProps {
   type: DeviceType;
@@ -19,20 +17,8 @@ const ICONS: Record<DeviceType, LucideIcon> = {
   phone: Smartphone,
 };
 
-/** A device's square thumbnail. */
 const DeviceBadge = ({type, size = 44}: DeviceBadgeProps) => (
-  <View
-    style={[styles.badge, {width: size, height: size, borderRadius: size / 5}]}>
-    <Icon icon={ICONS[type]} size={size * 0.55} />
-  </View>
+  <IconTile icon={ICONS[type]} size={size} />
 );
-
-const styles = StyleSheet.create({
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: palette.tealTint,
-  },
-});
 
 export default DeviceBadge;

@@ -71,6 +71,7 @@ export default {
     change: 'Change',
     fit: 'Fit to a camel',
     fitBody: 'Its positions count for the camel that wears it.',
+    serial: 'Serial {{serial}}',
     remove: 'Remove device',
     removeTitle: 'Remove {{name}}?',
     removeBody:
@@ -81,9 +82,9 @@ export default {
     title: 'Settings',
     slowInterval:
       'At 10 s the battery lasts longest, but times and splits are less exact.',
-    whipIntervalHint: 'Least time between triggers',
+    lower: 'Lower: {{setting}}',
+    raise: 'Raise: {{setting}}',
     held: 'Device still has: {{value}}',
-    confirmed: 'Confirmed',
     unconfirmed: 'Not confirmed',
     sendAgain: 'Send again',
   },

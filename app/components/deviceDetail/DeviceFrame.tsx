@@ -1,0 +1,62 @@
+import {deviceChangesSchema, type Device} from '@midmar/core';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {renameDevice} from '../../redux/actions/devices';
+import {useAppDispatch} from '../../redux/hooks';
+import {useSeenText} from '../devices/useSeenText';
+import IconButton from '../shared/IconButton';
+import RenameSheet from '../shared/RenameSheet';
+import Screen from '../shared/Screen';
+
+interface DeviceFrameProps {
+  device: Device;
+  children: ReactNode;
+}
+
+const nameSchema = deviceChangesSchema.pick({displayName: true});
+
+/** The header, apart from the body so that its ticking redraws nothing else. */
+const DeviceFrame = ({device, children}: DeviceFrameProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const seen = useSeenText(device);
+  const [renaming, setRenaming] = useState(false);
+  const {id, type, batteryPct} = device;
+
+  return (
+    <Screen
+      title={device.displayName}
+      subtitle={format.facts(
+        t(`devices.types.${type}`),
+        batteryPct !== null && format.percent(batteryPct),
+        seen,
+      )}
+      actions={
+        <IconButton
+          icon={Pencil}
+          color="white"
+          label={t('devices.detail.rename')}
+          onPress={() => setRenaming(true)}
+        />
+      }>
+      {children}
+      {renaming && (
+        <RenameSheet
+          title={t('devices.detail.rename')}
+          label={t('devices.detail.name')}
+          name={device.displayName}
+          schema={nameSchema}
+          onRename={({displayName = ''}) =>
+            dispatch(renameDevice(id, displayName))
+          }
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default DeviceFrame;

@@ -1,0 +1,41 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {space} from '../../assets/theme';
+import RoundButton from './RoundButton';
+
+interface RoundButtonDockProps extends ComponentProps<typeof RoundButton> {
+  /** Puts the words beside the button, which leaves more of the screen above. */
+  beside?: boolean;
+  /** What the button will do, or why it cannot. */
+  children: ReactNode;
+}
+
+/** Holds the big button in one place at the foot of a screen. */
+const RoundButtonDock = ({
+  beside,
+  children,
+  ...button
+}: RoundButtonDockProps) => {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <View style={[beside && styles.line, {paddingBottom: bottom}]}>
+      <RoundButton {...button} />
+      <View style={beside ? styles.beside : styles.below}>{children}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row-reverse', alignItems: 'center'},
+  beside: {
+    flex: 1,
+    gap: space.xs,
+    paddingStart: space.lg,
+    paddingVertical: space.sm,
+  },
+  // Tall enough for three lines, so that the button stays put as the words change.
+  below: {minHeight: 78, paddingHorizontal: space.lg, paddingBottom: space.sm},
+});
+
+export default RoundButtonDock;
