@@ -5,15 +5,23 @@ import Notifier from '../components/root/Notifier';
 import {useFormat} from '../context/FormatContext';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsRestored, selectUser} from '../redux/selectors';
+import AddDeviceScreen from '../screens/AddDeviceScreen';
 import CamelFormScreen from '../screens/CamelFormScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
+import DeviceDetailScreen from '../screens/DeviceDetailScreen';
+import FitDeviceScreen from '../screens/FitDeviceScreen';
 import LaunchScreen from '../screens/LaunchScreen';
 import LiveRaceScreen from '../screens/LiveRaceScreen';
 import NoteFormScreen from '../screens/NoteFormScreen';
+import PhoneSetupScreen from '../screens/PhoneSetupScreen';
+import QuickRunScreen from '../screens/QuickRunScreen';
+import RaceBuilderScreen from '../screens/RaceBuilderScreen';
+import RaceScreen from '../screens/RaceScreen';
 import RegisterScreen from '../screens/RegisterScreen';
 import ReplayScreen from '../screens/ReplayScreen';
 import ResetPasswordScreen from '../screens/ResetPasswordScreen';
+import RoundFormScreen from '../screens/RoundFormScreen';
 import SignInScreen from '../screens/SignInScreen';
 import SupportScreen from '../screens/SupportScreen';
 import UnsentEditsScreen from '../screens/UnsentEditsScreen';
@@ -51,6 +59,17 @@ const RootNavigator = () => {
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="CamelForm" component={CamelFormScreen} />
               <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+              <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+              <Stack.Screen
+                name="DeviceDetail"
+                component={DeviceDetailScreen}
+              />
+              <Stack.Screen name="FitDevice" component={FitDeviceScreen} />
+              <Stack.Screen name="PhoneSetup" component={PhoneSetupScreen} />
+              <Stack.Screen name="Race" component={RaceScreen} />
+              <Stack.Screen name="RaceBuilder" component={RaceBuilderScreen} />
+              <Stack.Screen name="RoundForm" component={RoundFormScreen} />
+              <Stack.Screen name="QuickRun" component={QuickRunScreen} />
               <Stack.Screen name="LiveRace" component={LiveRaceScreen} />
               <Stack.Screen name="Replay" component={ReplayScreen} />
               <Stack.Screen

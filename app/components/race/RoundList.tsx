@@ -1,0 +1,64 @@
+import type {Round} from '@midmar/core';
+import {useRef} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import {space} from '../../assets/theme';
+import Card from '../shared/Card';
+import Dome from '../shared/Dome';
+import NoRoundsCard from './NoRoundsCard';
+import OpenRoundCard from './OpenRoundCard';
+import RoundTitle from './RoundTitle';
+
+interface RoundListProps {
+  rounds: Round[];
+  openId: string | undefined;
+  onPress: (round: Round) => void;
+}
+
+/** Room for the round before the open one. */
+const LEAD_IN_DP = 112;
+
+/** A race's rounds on the dome. The open one is scrolled into view. */
+const RoundList = ({rounds, openId, onPress}: RoundListProps) => {
+  const scroller = useRef<ScrollView>(null);
+  const shownId = useRef<string>(undefined);
+
+  const onOpenLayout = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
+    if (shownId.current !== openId && layout.height > 0) {
+      shownId.current = openId;
+      scroller.current?.scrollTo({y: Math.max(0, layout.y - LEAD_IN_DP)});
+    }
+  };
+
+  return (
+    <View style={styles.area}>
+      <Dome style={styles.dome} />
+      <ScrollView ref={scroller} contentContainerStyle={styles.cards}>
+        {rounds.length === 0 && <NoRoundsCard />}
+        {rounds.map(round =>
+          round.id === openId ? (
+            <View key={round.id} onLayout={onOpenLayout}>
+              <OpenRoundCard round={round} />
+            </View>
+          ) : (
+            <Card key={round.id} onPress={() => onPress(round)}>
+              <RoundTitle round={round} />
+            </Card>
+          ),
+        )}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  area: {flex: 1, paddingBottom: space.xxl + space.sm},
+  dome: {bottom: 0},
+  cards: {gap: space.md, padding: space.lg, paddingBottom: space.xs},
+});
+
+export default RoundList;
