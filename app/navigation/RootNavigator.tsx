@@ -6,6 +6,7 @@ import {useFormat} from '../context/FormatContext';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsRestored, selectUser} from '../redux/selectors';
 import AddDeviceScreen from '../screens/AddDeviceScreen';
+import CamelDetailScreen from '../screens/CamelDetailScreen';
 import CamelFormScreen from '../screens/CamelFormScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
@@ -18,6 +19,7 @@ import PhoneSetupScreen from '../screens/PhoneSetupScreen';
 import QuickRunScreen from '../screens/QuickRunScreen';
 import RaceBuilderScreen from '../screens/RaceBuilderScreen';
 import RaceScreen from '../screens/RaceScreen';
+import RankingScreen from '../screens/RankingScreen';
 import RegisterScreen from '../screens/RegisterScreen';
 import ReplayScreen from '../screens/ReplayScreen';
 import ResetPasswordScreen from '../screens/ResetPasswordScreen';
@@ -57,8 +59,10 @@ const RootNavigator = () => {
           {signedIn ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="CamelDetail" component={CamelDetailScreen} />
               <Stack.Screen name="CamelForm" component={CamelFormScreen} />
               <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+              <Stack.Screen name="Ranking" component={RankingScreen} />
               <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
               <Stack.Screen
                 name="DeviceDetail"

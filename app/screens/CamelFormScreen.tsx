@@ -1,11 +1,9 @@
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import PhotoCard from '../components/camelForm/PhotoCard';
 import ProfileFields from '../components/camelForm/ProfileFields';
 import {useCamelEditor} from '../components/camelForm/useCamelEditor';
-import Button from '../components/shared/Button';
-import ConfirmSheet from '../components/shared/ConfirmSheet';
+import DangerAction from '../components/shared/DangerAction';
 import DiscardGuard from '../components/shared/DiscardGuard';
 import PinnedFooter from '../components/shared/PinnedFooter';
 import Screen from '../components/shared/Screen';
@@ -22,11 +20,9 @@ const CamelFormScreen = ({
 }: ScreenProps<'CamelForm'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const current = useAppSelector(state => selectCamel(state, params.camelId));
   // As it was when the form opened.
-  const [camel] = useState(
-    useAppSelector(state => selectCamel(state, params.camelId)),
-  );
-  const [deleting, setDeleting] = useState(false);
+  const [camel] = useState(current);
   const {form, photo, submit, isUnsaved} = useCamelEditor(camel, () =>
     navigation.goBack(),
   );
@@ -39,11 +35,15 @@ const CamelFormScreen = ({
         <PhotoCard photo={photo} />
         <ProfileFields form={form} />
         {camel && (
-          <Button
-            kind="quietDanger"
-            icon={Trash}
-            title={t('camels.remove.action')}
-            onPress={() => setDeleting(true)}
+          <DangerAction
+            action={t('camels.remove.action')}
+            title={t('camels.remove.title', {name: camel.name})}
+            body={t('camels.remove.body')}
+            confirmTitle={t('common.delete')}
+            onConfirm={async () => {
+              await dispatch(deleteCamel(camel.id));
+              navigation.popToTop();
+            }}
           />
         )}
       </ScrollBody>
@@ -54,20 +54,7 @@ const CamelFormScreen = ({
           disabled={photo.pick.pending}
         />
       </PinnedFooter>
-      {camel && deleting && (
-        <ConfirmSheet
-          danger
-          title={t('camels.remove.title', {name: camel.name})}
-          body={t('camels.remove.body')}
-          confirmTitle={t('common.delete')}
-          onConfirm={async () => {
-            await dispatch(deleteCamel(camel.id));
-            navigation.popToTop();
-          }}
-          onClose={() => setDeleting(false)}
-        />
-      )}
-      <DiscardGuard active={isUnsaved && !deleting} />
+      <DiscardGuard active={isUnsaved && !current?.deleted} />
     </Screen>
   );
 };

@@ -1,12 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import NoteTextField from '../components/noteForm/NoteTextField';
 import RaceField from '../components/noteForm/RaceField';
 import RatingField from '../components/noteForm/RatingField';
 import {useNoteEditor} from '../components/noteForm/useNoteEditor';
-import Button from '../components/shared/Button';
-import ConfirmSheet from '../components/shared/ConfirmSheet';
+import DangerAction from '../components/shared/DangerAction';
 import DiscardGuard from '../components/shared/DiscardGuard';
 import PinnedFooter from '../components/shared/PinnedFooter';
 import Screen from '../components/shared/Screen';
@@ -25,11 +23,10 @@ const NoteFormScreen = ({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const nameOf = useCamelNames();
+  const current = useAppSelector(state => selectNote(state, params.noteId));
   // As it was when the form opened, so that only the user's own changes are sent.
-  const [note] = useState(
-    useAppSelector(state => selectNote(state, params.noteId)),
-  );
-  const [deleting, setDeleting] = useState(false);
+  const [note] = useState(current);
+  const isDeleted = note !== undefined && !current;
   const {form, submit} = useNoteEditor(params, note, () => navigation.goBack());
 
   return (
@@ -41,32 +38,23 @@ const NoteFormScreen = ({
         <NoteTextField control={form.control} />
         <RaceField control={form.control} />
         {note && (
-          <Button
-            kind="quietDanger"
-            icon={Trash}
-            title={t('notes.remove.action')}
-            onPress={() => setDeleting(true)}
+          <DangerAction
+            action={t('notes.remove.action')}
+            title={t('notes.remove.title')}
+            body={t('notes.remove.body')}
+            confirmTitle={t('common.delete')}
+            onConfirm={async () => {
+              await dispatch(deleteNote(note.id));
+              navigation.goBack();
+            }}
           />
         )}
       </ScrollBody>
       <PinnedFooter>
         <SubmitButton title={t('common.save')} action={submit} />
       </PinnedFooter>
-      {note && deleting && (
-        <ConfirmSheet
-          danger
-          title={t('notes.remove.title')}
-          body={t('notes.remove.body')}
-          confirmTitle={t('common.delete')}
-          onConfirm={async () => {
-            await dispatch(deleteNote(note.id));
-            navigation.goBack();
-          }}
-          onClose={() => setDeleting(false)}
-        />
-      )}
       <DiscardGuard
-        active={form.formState.isDirty && !submit.pending && !deleting}
+        active={form.formState.isDirty && !submit.pending && !isDeleted}
       />
     </Screen>
   );

@@ -34,8 +34,9 @@ export default {
       title: 'No times yet',
       body: 'Finish a round, and your camels are ranked here by their best times.',
     },
-    noMatch: 'No camel of this class has a time at this distance.',
-    noRunningTimes:
-      'No run at this distance shows a camel’s own break. Try the time from Start.',
+    noMatch: 'No camel that matches has a time at this distance.',
+    subtitle: 'Best times over {{distance}}',
+    leftOut:
+      'Some camels have no running time at this distance. Rank by time from Start to see them.',
   },
 };

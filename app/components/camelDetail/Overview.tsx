@@ -1,0 +1,39 @@
+import type {Camel} from '@midmar/core';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector, useCamelForm} from '../../redux/hooks';
+import {selectNotesOfCamel} from '../../redux/selectors';
+import FoundRunsSection from '../foundRuns/FoundRunsSection';
+import ScrollBody from '../shared/ScrollBody';
+import SectionTitle from '../shared/SectionTitle';
+import FormSection from './FormSection';
+import NoteCard from './NoteCard';
+import ProfileCard from './ProfileCard';
+import WornDevice from './WornDevice';
+
+interface OverviewProps {
+  camel: Camel;
+}
+
+const Overview = ({camel}: OverviewProps) => {
+  const {t} = useTranslation();
+  const form = useCamelForm(camel.id);
+  const [latestNote] = useAppSelector(state =>
+    selectNotesOfCamel(state, camel.id),
+  );
+  return (
+    <ScrollBody>
+      <ProfileCard camel={camel} form={form.data} />
+      <WornDevice camel={camel} />
+      <FoundRunsSection camelId={camel.id} />
+      <FormSection form={form} />
+      {latestNote && (
+        <>
+          <SectionTitle title={t('notes.latest')} />
+          <NoteCard note={latestNote} />
+        </>
+      )}
+    </ScrollBody>
+  );
+};
+
+export default Overview;

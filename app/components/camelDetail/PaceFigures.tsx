@@ -1,0 +1,39 @@
+import type {RankedCamel, TimedRun} from '@midmar/core';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {useServerNow} from '../../utils/useServerNow';
+import FigureStrip from './FigureStrip';
+
+interface PaceFiguresProps extends Pick<
+  RankedCamel,
+  'lastKmSpeedMs' | 'lastRunAt'
+> {
+  latest: TimedRun | undefined;
+}
+
+/** How a camel has been going lately. */
+const PaceFigures = ({latest, lastKmSpeedMs, lastRunAt}: PaceFiguresProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useServerNow(60_000);
+  return (
+    <FigureStrip
+      figures={[
+        {
+          label: t('form.latest'),
+          value: latest && format.raceTime(latest.timeS),
+        },
+        {
+          label: t('form.lastKm'),
+          value: lastKmSpeedMs ? format.speed(lastKmSpeedMs) : null,
+        },
+        {
+          label: t('camels.detail.lastRun'),
+          value: format.daysSince(lastRunAt, now),
+        },
+      ]}
+    />
+  );
+};
+
+export default PaceFigures;

@@ -1,0 +1,76 @@
+import type {Camel, CamelForm} from '@midmar/core';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../assets/theme';
+import {useFormat} from '../../context/FormatContext';
+import {useCamelPhoto} from '../../redux/hooks';
+import {useCamelClass} from '../../utils/useCamelWords';
+import {useServerNow} from '../../utils/useServerNow';
+import Card from '../shared/Card';
+import Row from '../shared/Row';
+import Thumbnail from '../shared/Thumbnail';
+import Txt from '../shared/Txt';
+import UnsentMark from '../shared/UnsentMark';
+import FigureStrip from './FigureStrip';
+
+interface ProfileCardProps {
+  camel: Camel;
+  form: CamelForm | undefined;
+}
+
+const IDENTITY = ['registrationNo', 'microchipNo', 'ownerLabel'] as const;
+
+const ProfileCard = ({camel, form}: ProfileCardProps) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useServerNow(60_000);
+  const photoUri = useCamelPhoto(camel.id, 'full');
+  const origin = format.facts(
+    camel.birthYear !== null &&
+      t('camels.detail.born', {year: camel.birthYear}),
+    camel.breed,
+  );
+
+  return (
+    <Card>
+      <Row wrap gap="lg" style={styles.top}>
+        <Thumbnail uri={photoUri} name={camel.name} size={112} />
+        <View style={styles.words}>
+          <Txt variant="heading">{useCamelClass(camel)}</Txt>
+          {origin !== '' && <Txt variant="detail">{origin}</Txt>}
+          {IDENTITY.filter(field => camel[field]).map(field => (
+            <Txt key={field} variant="detail" color="muted" selectable>
+              {t(`camels.detail.${field}`, {value: camel[field]})}
+            </Txt>
+          ))}
+          <Row>
+            <UnsentMark id={camel.id} />
+          </Row>
+        </View>
+      </Row>
+      <FigureStrip
+        figures={[
+          {
+            label: t('camels.detail.averageRating'),
+            value: camel.averageRating?.toFixed(1),
+          },
+          {
+            label: t('camels.detail.topSpeed'),
+            value: form?.topSpeedMs ? format.speed(form.topSpeedMs) : null,
+          },
+          {
+            label: t('camels.detail.lastRun'),
+            value: form?.lastRunAt && format.daysSince(form.lastRunAt, now),
+          },
+        ]}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: {rowGap: space.md},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
+});
+
+export default ProfileCard;

@@ -1,0 +1,95 @@
+import type {RacedDistance, TimeBasis} from '@midmar/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../assets/theme';
+import CamelFilters from '../camels/CamelFilters';
+import BasisSwitch from '../runs/BasisSwitch';
+import ListBody from '../shared/ListBody';
+import Notice from '../shared/Notice';
+import PinnedFooter from '../shared/PinnedFooter';
+import Unloaded from '../shared/Unloaded';
+import CompareBar from './CompareBar';
+import DistanceChips from './DistanceChips';
+import PlacingCard from './PlacingCard';
+import {usePickedRuns} from './usePickedRuns';
+import {usePlacings} from './usePlacings';
+
+interface RankingBoardProps {
+  distances: RacedDistance[];
+  distanceM: number;
+  onDistance: (distanceM: number) => void;
+}
+
+const RankingBoard = ({
+  distances,
+  distanceM,
+  onDistance,
+}: RankingBoardProps) => {
+  const {t} = useTranslation();
+  const [chosenBasis, setChosenBasis] = useState<TimeBasis>();
+  const {search, basis, read, placings, leavesSomeOut} = usePlacings(
+    distanceM,
+    chosenBasis,
+  );
+  const picked = usePickedRuns();
+
+  const afresh =
+    <Value,>(onChange: (value: Value) => void) =>
+    (value: Value) => {
+      picked.clear();
+      onChange(value);
+    };
+
+  return (
+    <>
+      <ListBody
+        data={placings}
+        keyExtractor={({camelId}) => camelId}
+        renderItem={({item}) => (
+          <PlacingCard
+            placing={item}
+            {...picked.checkboxOf({
+              camelId: item.camelId,
+              roundId: item.best.roundId,
+            })}
+          />
+        )}
+        refreshing={read.refreshing}
+        onRefresh={read.refetch}
+        ListHeaderComponent={
+          <View style={styles.controls}>
+            <DistanceChips
+              distances={distances}
+              value={distanceM}
+              onChange={afresh(onDistance)}
+            />
+            <CamelFilters search={search} withSex />
+            <BasisSwitch value={basis} onChange={afresh(setChosenBasis)} />
+          </View>
+        }
+        ListEmptyComponent={
+          <Unloaded
+            compact
+            loading={read.loading}
+            failure={read.data ? null : read.failure}
+            onRetry={read.refetch}>
+            {!leavesSomeOut && <Notice text={t('form.ranking.noMatch')} />}
+          </Unloaded>
+        }
+        ListFooterComponent={
+          leavesSomeOut ? <Notice text={t('form.ranking.leftOut')} /> : null
+        }
+      />
+      <PinnedFooter>
+        <CompareBar runs={picked.runs} />
+      </PinnedFooter>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: {gap: space.sm},
+});
+
+export default RankingBoard;
