@@ -6,7 +6,7 @@ import {isOutage} from '../database/failures.ts';
 
 const RETRY_AFTER_S = 2;
 const LONGEST_PAUSE_MS = 100;
-const ANSWERS_PER_TURN = 4;
+const TURNS_TO_ANSWER = 16;
 
 /** `busy` asks for another try shortly. */
 export type Outcome<Reply> = Reply | Refusal | 'busy';
@@ -134,7 +134,8 @@ export class GroupCommit<Job, Reply extends object> {
   private async concludeAll(
     results: [Waiter<Job, Reply>, Outcome<Reply>][],
   ): Promise<void> {
-    for (const few of chunk(results, ANSWERS_PER_TURN)) {
+    const perTurn = Math.ceil(results.length / TURNS_TO_ANSWER);
+    for (const few of chunk(results, perTurn)) {
       few.forEach(([waiter, outcome]) => this.conclude(waiter, outcome));
       await nextTurn();
     }

@@ -1,10 +1,4 @@
-import {
-  finishedAtOf,
-  fixWindowOf,
-  type Fix,
-  type RunState,
-  type TimeSpan,
-} from '@midmar/core';
+import {finishedAtOf, fixWindowOf, type Fix, type RunState} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
 import {readFixes} from '../fix-log/fix-log.ts';
 import {RoundEntryEntity} from './round-entry.entity.ts';
@@ -27,7 +21,7 @@ export const loadLog = async (
   manager: EntityManager,
   round: StartedRound,
   pairs: Pair[],
-  span: TimeSpan = fixWindowOf(round),
+  span = fixWindowOf(round),
 ): Promise<(pair: Pair) => Fix[]> => {
   const deviceIds = pairs.map(({deviceId}) => deviceId);
   const log = await readFixes(manager, round.ownerId, deviceIds, span);

@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {
   finishedAtOf,
   fixWindowOf,
@@ -55,13 +56,17 @@ const measureEntries = async (
     from,
     to: Math.max(to, ...entries.map(judgedUntilOf)),
   });
-  return entries.map(entry => ({
-    camelId: entry.camelId,
-    ...measureRun(fixesOf(entry), {
+  const runs = [];
+  for (const entry of entries) {
+    const summary = measureRun(fixesOf(entry), {
       ...round,
       endedAt: finishTimeOf(entry) <= endedAt ? null : endedAt,
-    }),
-  }));
+    });
+    runs.push({camelId: entry.camelId, ...summary});
+    // A full field over a long round would otherwise hold up every other request.
+    await nextTurn();
+  }
+  return runs;
 };
 
 /**
