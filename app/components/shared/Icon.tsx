@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette, type ColorName} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
@@ -38,4 +39,4 @@ const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},
 });
 
-export default Icon;
+export default memo(Icon);
