@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import LiveRound from '../components/liveRace/LiveRound';
 import RunningClock from '../components/liveRace/RunningClock';
@@ -25,7 +25,8 @@ const LiveRaceScreen = ({navigation, route}: ScreenProps<'LiveRace'>) => {
   const cramped = useIsCramped();
   const race = useAppSelector(state => selectRace(state, raceId));
   const round = useAppSelector(state => selectRound(state, roundId));
-  const feed = useRoundFeed(roundId);
+  // Deferred, so that React draws a reply in slices and a tap never waits behind it.
+  const feed = useDeferredValue(useRoundFeed(roundId));
   const moment = useMoment(roundId, feed);
   const cutOff = useIsCutOff(feed);
   // A camel may have been added on another phone.

@@ -1,5 +1,5 @@
 import type {Round} from '@midmar/core';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import type {LiveFeed, Trail} from '../../models/feed';
 import {useCamelNames} from '../../utils/useCamelWords';
 import {glideMsOf, pathOf} from './drawing';
@@ -85,4 +85,4 @@ const LiveRound = ({round, moment, trails, cutOff}: LiveRoundProps) => {
   );
 };
 
-export default LiveRound;
+export default memo(LiveRound);

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import {useIsWatched} from '../../redux/hooks/useIsWatched';
 
 /** Markers glide from one frame to the next, and figures that changed faster could not be read. */
@@ -26,7 +26,9 @@ export const usePlayback = (durationS: number) => {
       const now = Date.now();
       const stepS = (Math.max(0, now - lastAt) / 1000) * rate;
       lastAt = now;
-      setElapsedS(fromS => Math.min(fromS + stepS, durationS));
+      startTransition(() =>
+        setElapsedS(fromS => Math.min(fromS + stepS, durationS)),
+      );
     }, FRAME_MS);
     return () => clearInterval(timer);
   }, [advancing, rate, durationS]);

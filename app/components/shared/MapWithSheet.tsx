@@ -5,7 +5,8 @@ import {palette, space, TOUCH_DP} from '../../assets/theme';
 import {useServices} from '../../context/ServicesContext';
 import type {MapViewProps} from '../../services/map';
 import PinnedFooter from './PinnedFooter';
-import SlidingSheet, {type SheetStop} from './SlidingSheet';
+import type {SheetStop} from './SheetHandle';
+import SlidingSheet from './SlidingSheet';
 
 interface MapWithSheetProps {
   map: Omit<MapViewProps, 'bottomInsetDp'>;
