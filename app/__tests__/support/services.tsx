@@ -31,6 +31,12 @@ export const createStorage = (stored = []) => {
       }
       return entries.get(key) ?? null;
     },
+    getMany: async keys =>
+      Object.fromEntries(
+        await Promise.all(
+          keys.map(async key => [key, await storage.getItem(key)]),
+        ),
+      ),
     setMany: async values => {
       const written = Object.entries(values);
       if (bytesOf(new Map([...entries, ...written])) > storage.capacityBytes) {

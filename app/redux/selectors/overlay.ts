@@ -9,18 +9,19 @@ import {
 import {greatest, sum} from 'd3-array';
 import type {QueuedEdit} from '../../models/edit';
 import type {Table} from '../../models/records';
+import {createDraft, type Draft} from '../slices/draft';
 
 /** What an unsent edit will do to a table once the server has it. */
-type Overlay<Row> = (rows: Map<string, Row>, edit: QueuedEdit) => void;
+type Overlay<Row> = (rows: Draft<Row>, edit: QueuedEdit) => void;
 
-const add = <Row extends {id: string}>(rows: Map<string, Row>, row: Row) => {
-  if (!rows.has(row.id)) {
+const add = <Row extends {id: string}>(rows: Draft<Row>, row: Row) => {
+  if (!rows.get(row.id)) {
     rows.set(row.id, row);
   }
 };
 
 const change = <Row>(
-  rows: Map<string, Row>,
+  rows: Draft<Row>,
   id: string,
   changesTo: (row: Row) => Partial<Row>,
 ) => {
@@ -35,12 +36,9 @@ const overlaid = <Row>(
   edits: QueuedEdit[],
   overlay: Overlay<Row>,
 ): Table<Row> => {
-  if (edits.length === 0) {
-    return table;
-  }
-  const rows = new Map(Object.entries(table));
+  const rows = createDraft(table);
   edits.forEach(edit => overlay(rows, edit));
-  return Object.fromEntries(rows);
+  return rows.table();
 };
 
 const madeBy = ({id, editedAt}: QueuedEdit) => ({
@@ -112,9 +110,9 @@ export const overlayNotes = (
     } else if (edit.kind === 'updateNote') {
       change(notes, edit.id, () => edit.content);
     } else if (edit.kind === 'deleteNote') {
-      notes.delete(edit.id);
+      notes.set(edit.id, undefined);
     } else if (edit.kind === 'deleteRace') {
-      unlinked([...notes.values()], edit.id).forEach(note =>
+      unlinked(Object.values(notes.table()), edit.id).forEach(note =>
         notes.set(note.id, note),
       );
     }
@@ -122,12 +120,12 @@ export const overlayNotes = (
 
 export const overlayDevices = (table: Table<Device>, edits: QueuedEdit[]) =>
   overlaid(table, edits, (devices, edit) => {
-    if (edit.kind !== 'updateDevice' || !devices.has(edit.id)) {
+    if (edit.kind !== 'updateDevice' || !devices.get(edit.id)) {
       return;
     }
     const {content} = edit;
     if (content.camelId) {
-      [...devices.values()]
+      Object.values(devices.table())
         .filter(device => device.camelId === content.camelId)
         .forEach(({id}) => change(devices, id, () => ({camelId: null})));
     }
@@ -157,7 +155,7 @@ export const overlayRaces = (
     } else if (edit.kind === 'updateRace') {
       change(races, edit.id, () => edit.content);
     } else if (edit.kind === 'deleteRace') {
-      races.delete(edit.id);
+      races.set(edit.id, undefined);
     }
   });
 
@@ -175,12 +173,16 @@ export const overlayRounds = (table: Table<Round>, edits: QueuedEdit[]) =>
     } else if (edit.kind === 'updateRound' && isDraft) {
       change(rounds, edit.id, () => edit.content);
     } else if (edit.kind === 'deleteRound' && isDraft) {
-      rounds.delete(edit.id);
+      rounds.set(edit.id, undefined);
     }
   });
 
 /** Moves the server's ratings by the difference, since the phone may not hold the camel's older notes. */
-export const rerated = (camel: Camel, before: Note[], after: Note[]): Camel => {
+export const rerated = (
+  camel: Camel,
+  before: Note[] = [],
+  after: Note[] = [],
+): Camel => {
   const starsOf = (notes: Note[]) => sum(notes, note => note.rating);
   const unheldCount = Math.max(0, camel.noteCount - before.length);
   const unheldStars =

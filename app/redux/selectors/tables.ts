@@ -2,19 +2,21 @@ import {raceProgressOf, type Note} from '@midmar/core';
 import {createSelector} from '@reduxjs/toolkit';
 import {group} from 'd3-array';
 import type {Table} from '../../models/records';
+import {createDraft} from '../slices/draft';
 import type {RootState} from '../store/state';
 import * as overlay from './overlay';
 import {selectUnsentEdits} from './session';
 import {createStableSelector} from './stable';
 
-const mapTable = <Row>(table: Table<Row>, map: (row: Row) => Row): Table<Row> =>
-  Object.fromEntries(Object.entries(table).map(([id, row]) => [id, map(row)]));
-
-const filterTable = <Row>(
+/** Rows mapped to undefined are dropped. With no change, it gives the same table. */
+const mapTable = <Row extends {id: string}>(
   table: Table<Row>,
-  keep: (row: Row) => boolean,
-): Table<Row> =>
-  Object.fromEntries(Object.entries(table).filter(([, row]) => keep(row)));
+  map: (row: Row) => Row | undefined,
+): Table<Row> => {
+  const rows = createDraft(table);
+  Object.values(table).forEach(row => rows.set(row.id, map(row)));
+  return rows.table();
+};
 
 const ownerId = (state: RootState) => state.session.account?.user.id ?? '';
 const heldNotes = (state: RootState) => state.records.notes;
@@ -65,20 +67,21 @@ const deviceIdsByCamel = createStableSelector(
 const ratedCamels = createSelector(
   [editedCamels, heldNotes, editedNotes, selectUnsentEdits],
   (camels, held, edited, edits) => {
-    const rated = new Set(edits.map(edit => 'camelId' in edit && edit.camelId));
-    const notesOf = (notes: Table<Note>, camelId: string) =>
-      Object.values(notes).filter(note => note.camelId === camelId);
-    return edits.length === 0
-      ? camels
-      : mapTable(camels, camel =>
-          rated.has(camel.id) && !camel.deleted
-            ? overlay.rerated(
-                camel,
-                notesOf(held, camel.id),
-                notesOf(edited, camel.id),
-              )
-            : camel,
-        );
+    const rated = new Set(
+      edits.flatMap(edit => ('camelId' in edit ? edit.camelId : [])),
+    );
+    if (rated.size === 0) {
+      return camels;
+    }
+    const byCamel = (notes: Table<Note>) =>
+      group(Object.values(notes), note => note.camelId);
+    const before = byCamel(held);
+    const after = byCamel(edited);
+    return mapTable(camels, camel =>
+      rated.has(camel.id) && !camel.deleted
+        ? overlay.rerated(camel, before.get(camel.id), after.get(camel.id))
+        : camel,
+    );
   },
 );
 
@@ -94,7 +97,8 @@ export const selectCamelsById = createStableSelector(
 
 export const selectNotesById = createStableSelector(
   [editedNotes, editedCamels],
-  (notes, camels) => filterTable(notes, note => !camels[note.camelId]?.deleted),
+  (notes, camels) =>
+    mapTable(notes, note => (camels[note.camelId]?.deleted ? undefined : note)),
 );
 
 /** A deleted race takes its rounds along, and a deleted camel leaves the drafts. */
@@ -102,16 +106,17 @@ export const selectRoundsById = createStableSelector(
   [editedRounds, editedRaces, editedCamels],
   (rounds, races, camels) => {
     const isKept = (camelId: string) => !camels[camelId]?.deleted;
-    return mapTable(
-      filterTable(
-        rounds,
-        round => round.status !== 'draft' || round.raceId in races,
-      ),
-      round =>
-        round.status === 'draft' && !round.camelIds.every(isKept)
-          ? {...round, camelIds: round.camelIds.filter(isKept)}
-          : round,
-    );
+    return mapTable(rounds, round => {
+      if (round.status !== 'draft') {
+        return round;
+      }
+      if (!(round.raceId in races)) {
+        return undefined;
+      }
+      return round.camelIds.every(isKept)
+        ? round
+        : {...round, camelIds: round.camelIds.filter(isKept)};
+    });
   },
 );
 

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** The URIs of the photo files that screens have asked for, by file name. */
-const initialState: Record<string, string> = {};
+const initialState: Record<string, string | undefined> = {};
 
 export const photosSlice = createSlice({
   name: 'photos',
@@ -13,7 +13,10 @@ export const photosSlice = createSlice({
     ) => {
       state[payload.name] = payload.uri;
     },
+    photoRemoved: (state, {payload: name}: PayloadAction<string>) => {
+      state[name] = undefined;
+    },
   },
 });
 
-export const {photoFound} = photosSlice.actions;
+export const {photoFound, photoRemoved} = photosSlice.actions;

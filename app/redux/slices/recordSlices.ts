@@ -7,6 +7,7 @@ import type {
   TableName,
   TableUpdate,
 } from '../../models/records';
+import {createDraft} from './draft';
 
 /** With `editId`, it also takes that edit off the queue, so that no screen sees a moment between the two. */
 export const recordsReceived = createAction<RecordUpdate & {editId?: string}>(
@@ -18,18 +19,12 @@ const updated = <Row extends {id: string}>(
   table: Table<Row>,
   {put = [], drop = []}: TableUpdate<Row>,
 ): Table<Row> => {
-  const changed = put
-    .map(row => copyWithStructuralSharing(table[row.id], row))
-    .filter(row => row !== table[row.id]);
-  const gone = new Set(drop.filter(id => id in table));
-  if (changed.length + gone.size === 0) {
-    return table;
+  const rows = createDraft(table);
+  for (const row of put) {
+    rows.set(row.id, copyWithStructuralSharing(table[row.id], row));
   }
-  return Object.fromEntries(
-    [...Object.values(table), ...changed]
-      .filter(row => !gone.has(row.id))
-      .map(row => [row.id, row]),
-  );
+  drop.forEach(id => rows.set(id, undefined));
+  return rows.table();
 };
 
 const tableSlice =

@@ -3,7 +3,7 @@ import {group} from 'd3-array';
 import type {RecordUpdate, TableName, Tables} from '../../models/records';
 import {TABLE_NAMES} from '../slices/recordSlices';
 import {ROWS_TO_KEEP} from './cacheBudget';
-import {hasFields, KEYS, keysUnder, readEntry} from './entries';
+import {hasFields, KEYS, keysUnder, readEntries} from './entries';
 
 type Chunk = {id: string}[];
 
@@ -45,17 +45,18 @@ export const createCache = (storage: AsyncStorage, userId: string) => {
     /** The caches of other users and versions make way, since the budget is for one. */
     read: async (): Promise<RecordUpdate> => {
       const keys = await keysUnder(storage, KEYS.everyCache);
-      await Promise.all(
-        keys.map(async key => {
-          const entry =
-            key.startsWith(folder) && (await readEntry(storage, key));
-          if (isChunk(entry)) {
-            storedChunks.set(key, entry);
-          } else {
-            await storage.removeItem(key);
-          }
-        }),
-      );
+      const ownKeys = keys.filter(key => key.startsWith(folder));
+      const entries = await readEntries(storage, ownKeys);
+      ownKeys.forEach((key, index) => {
+        const entry = entries[index];
+        if (isChunk(entry)) {
+          storedChunks.set(key, entry);
+        }
+      });
+      const unusable = keys.filter(key => !storedChunks.has(key));
+      if (unusable.length > 0) {
+        await storage.removeMany(unusable);
+      }
       const rowsOf = (name: TableName) =>
         CHUNK_DIGITS.flatMap(
           digit => storedChunks.get(keyOf(name, digit)) ?? [],

@@ -12,17 +12,24 @@ export const KEYS = {
 export const keysUnder = async (storage: AsyncStorage, prefix: string) =>
   (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-/** Null if the entry is missing or unreadable. Entries are read one by one, so that a bad one costs no other. */
-export const readEntry = async (
-  storage: AsyncStorage,
-  key: string,
-): Promise<unknown> => {
+const parsed = (text: string | null | undefined): unknown => {
   try {
-    return JSON.parse((await storage.getItem(key)) ?? 'null');
+    return JSON.parse(text ?? 'null');
   } catch {
     return null;
   }
 };
+
+/** Null if the entry is missing or unreadable. */
+export const readEntry = (storage: AsyncStorage, key: string) =>
+  storage.getItem(key).then(parsed, () => null);
+
+/** One unreadable entry fails a batch, and must cost no other. */
+export const readEntries = (storage: AsyncStorage, keys: string[]) =>
+  storage.getMany(keys).then(
+    texts => keys.map(key => parsed(texts[key])),
+    () => Promise.all(keys.map(key => readEntry(storage, key))),
+  );
 
 export const hasFields = (entry: unknown, ...fields: string[]): boolean =>
   typeof entry === 'object' &&

@@ -8,7 +8,7 @@ import type {ClockState} from '../slices/clockSlice';
 import type {QueueState} from '../slices/queueSlice';
 import type {SessionState} from '../slices/sessionSlice';
 import {createCache} from './cache';
-import {hasFields, KEYS, keysUnder, readEntry} from './entries';
+import {hasFields, KEYS, keysUnder, readEntries, readEntry} from './entries';
 
 type StoredEdit = QueuedEdit | RefusedEdit;
 
@@ -37,7 +37,7 @@ const createUserStorage = (
 
   const readQueue = async (): Promise<QueueState> => {
     const keys = await keysUnder(storage, queueFolder);
-    const entries = await Promise.all(keys.map(key => readEntry(storage, key)));
+    const entries = await readEntries(storage, keys);
     const edits = entries
       .filter(isEdit)
       .sort((a, b) => a.editedAt - b.editedAt);

@@ -3,7 +3,7 @@ import type {PushInbox} from '../../services/server/pushInbox';
 import {openSocket} from '../../services/server/socket';
 import {readsApi} from '../slices/readsApi';
 import {ignore} from './background';
-import {loadLiveRaces, loadRound} from './loadRaces';
+import {loadLiveRounds, loadRound} from './loadRaces';
 import type {UserScope} from './userScope';
 
 const followNudge = (scope: UserScope, {subject, id}: Nudge) => {
@@ -30,7 +30,7 @@ export const keepListening = (scope: UserScope, inbox: PushInbox) =>
         inbox.accept(message.data);
       } else if (message.event === 'ready') {
         // Nudges are not kept for a phone that was away.
-        loadLiveRaces(scope).catch(ignore);
+        loadLiveRounds(scope).catch(ignore);
       }
     },
   });

@@ -2,7 +2,7 @@ import {getPushReceiver} from '../actions/push';
 import {readsApi} from '../slices/readsApi';
 import type {AppStore} from '../store';
 import {createBackOff, isOnlineAndOpen} from './background';
-import {loadLiveRaces, loadRecentResults} from './loadRaces';
+import {loadLiveRounds, loadRecentResults} from './loadRaces';
 import {loadRecentNotes, loadUser} from './loadStable';
 import {syncPhotoFiles} from './photoFiles';
 import type {UserScope} from './userScope';
@@ -21,7 +21,7 @@ const refreshAll = ({dispatch}: AppStore, scope: UserScope) => {
       .then(() => syncPhotoFiles(scope)),
     dispatch(races.initiate(undefined, ONCE))
       .unwrap()
-      .then(() => loadLiveRaces(scope))
+      .then(() => loadLiveRounds(scope))
       .then(() => loadRecentResults(scope)),
   ]);
 };

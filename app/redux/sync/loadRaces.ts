@@ -104,18 +104,16 @@ export const loadRound = async (scope: UserScope, roundId: string) => {
   return round;
 };
 
-/** The race that is live, or was when last seen, need not be among the recent ones. */
-export const loadLiveRaces = async (scope: UserScope) => {
+/** The round that is live, or was when last seen. Its race need not be among the recent ones. */
+export const loadLiveRounds = async (scope: UserScope) => {
   const live = await scope.api.rounds.list({status: 'live'});
-  const held = Object.values(scope.getState().records.rounds);
-  const raceIds = new Set(
-    [...live, ...held]
-      .filter(round => round.status === 'live')
-      .map(round => round.raceId),
+  const ended = Object.values(scope.getState().records.rounds).filter(
+    ({id, status}) => status === 'live' && !live.some(round => round.id === id),
   );
-  await Promise.all(
-    [...raceIds].map(id => loadRace(scope, id).catch(unlessGone)),
-  );
+  await Promise.all([
+    ...live.map(round => loadAround(scope, round)),
+    ...ended.map(({id}) => loadRound(scope, id).catch(unlessGone)),
+  ]);
 };
 
 /** So that the latest results open offline even if they were never looked at. */

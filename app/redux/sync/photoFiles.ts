@@ -1,6 +1,6 @@
 import type {PhotoQuery} from '@midmar/core';
 import uuid from 'react-native-uuid';
-import {photoFound} from '../slices/photosSlice';
+import {photoFound, photoRemoved} from '../slices/photosSlice';
 import {unlessGone} from './listing';
 import {runOnce, type UserScope} from './userScope';
 
@@ -81,6 +81,7 @@ const removeUnusedFiles = (scope: UserScope) =>
     );
     for (const name of names.filter(each => !inUse.has(each))) {
       await files.remove(`${folderOf(scope)}/${name}`);
+      scope.dispatch(photoRemoved(name));
     }
     return new Set(names);
   });
