@@ -31,14 +31,17 @@ const worklets = (): Plugin => ({
   },
 });
 
-export default defineConfig(({mode}) => ({
+export default defineConfig({
   root: import.meta.dirname,
   plugins: [
     worklets(),
     svgr({include: '**/*.svg', svgrOptions: {native: true}}),
     react(),
   ],
-  define: {global: 'globalThis', __DEV__: mode === 'development'},
+  define: {
+    global: 'globalThis',
+    __DEV__: process.env.NODE_ENV !== 'production',
+  },
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions,
@@ -47,4 +50,4 @@ export default defineConfig(({mode}) => ({
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
   build: {minify: false, reportCompressedSize: false},
-}));
+});
