@@ -81,3 +81,6 @@ export const shadows = {
   card: '0 2px 8px rgba(10, 27, 63, 0.08)',
   raised: '0 4px 16px rgba(10, 27, 63, 0.2)',
 } as const;
+
+/** Keep it out of `StyleSheet.create`, where react-native-web drops it with an error. */
+export const unmirrored = {direction: 'ltr'} as const;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {space} from '../../assets/theme';
+import {space, unmirrored} from '../../assets/theme';
 import Txt from '../shared/Txt';
 import ChartLines from './ChartLines';
 import ChartReadOut from './ChartReadOut';
@@ -61,7 +61,7 @@ const LineChart = ({label, series, x, y, dots = false}: LineChartProps) => {
         accessible
         role="img"
         aria-label={label}
-        style={styles.chart}
+        style={[styles.chart, unmirrored]}
         {...{dir: 'ltr'}}>
         <View style={styles.yAxis}>
           {plot.yTicks.map(tick => (
@@ -101,7 +101,7 @@ const LineChart = ({label, series, x, y, dots = false}: LineChartProps) => {
 };
 
 const styles = StyleSheet.create({
-  chart: {direction: 'ltr', flexDirection: 'row', gap: space.xs},
+  chart: {flexDirection: 'row', gap: space.xs},
   yAxis: {
     height: PLOT_HEIGHT_DP,
     flexDirection: 'column-reverse',

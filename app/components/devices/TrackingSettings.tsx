@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {palette, space} from '../../assets/theme';
+import {palette, space, unmirrored} from '../../assets/theme';
 import Card from '../shared/Card';
 import Row from '../shared/Row';
 import Txt from '../shared/Txt';
@@ -11,7 +11,7 @@ interface TrackingSettingsProps {
 /** Another app's settings. They run left to right in Arabic too, or an address would be scrambled. */
 const TrackingSettings = ({settings}: TrackingSettingsProps) => (
   <Card style={styles.card}>
-    <View role="list" style={styles.list}>
+    <View role="list" style={unmirrored}>
       {Object.entries(settings).map(([name, value], index) => (
         <Row
           key={name}
@@ -33,7 +33,6 @@ const TrackingSettings = ({settings}: TrackingSettingsProps) => (
 
 const styles = StyleSheet.create({
   card: {paddingVertical: space.xs},
-  list: {direction: 'ltr'},
   setting: {paddingVertical: space.md},
   ruled: {borderTopWidth: 1, borderTopColor: palette.divider},
   text: {maxWidth: '100%', writingDirection: 'ltr'},

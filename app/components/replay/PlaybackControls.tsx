@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {palette, radius, TOUCH_DP} from '../../assets/theme';
+import {palette, radius, TOUCH_DP, unmirrored} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
 import Icon from '../shared/Icon';
 import Row from '../shared/Row';
@@ -35,7 +35,7 @@ const PlaybackControls = ({playback}: PlaybackControlsProps) => {
   const action = playing ? 'pause' : start;
 
   return (
-    <View style={styles.controls} {...{dir: 'ltr'}}>
+    <View style={unmirrored} {...{dir: 'ltr'}}>
       <Row>
         <Slider
           tapToSeek
@@ -87,7 +87,6 @@ const PlaybackControls = ({playback}: PlaybackControlsProps) => {
 };
 
 const styles = StyleSheet.create({
-  controls: {direction: 'ltr'},
   slider: {flex: 1, height: TOUCH_DP},
   toggle: {
     flex: 1,
