@@ -4,6 +4,7 @@
   z-index: 10000;
   inset: 6px 60px auto;
   display: flex;
+  min-height: 68px;
   border-radius: 16px;
   background: #fff;
   box-shadow: 0 6px 24px #0a1b3f55;
