@@ -10,8 +10,7 @@ interface MarkerProps {
 const Marker = ({marker, onPress}: MarkerProps) => {
   const {x, y} = project(marker.position);
   const style = {
-    '--x': x,
-    '--y': y,
+    translate: `${x}px ${y}px`,
     '--color': marker.color,
     transitionDuration: `${marker.glideMs ?? 0}ms`,
     zIndex: marker.zIndex,

@@ -1,4 +1,4 @@
-/* As registered numbers these can be in transition, so the camera and markers glide with no rendering by React. */
+/* As registered numbers these can be in transition, so the camera glides with no rendering by React. */
 @property --centre-x {
   syntax: '<number>';
   inherits: true;
@@ -14,18 +14,6 @@
 @property --m-per-px {
   syntax: '<number>';
   inherits: true;
-  initial-value: 1;
-}
-
-@property --x {
-  syntax: '<number>';
-  inherits: false;
-  initial-value: 1;
-}
-
-@property --y {
-  syntax: '<number>';
-  inherits: false;
   initial-value: 1;
 }
 
@@ -90,11 +78,14 @@
   background: #e5e3df;
 }
 
+/* In metres, so that a glide is a plain translation, which costs no style pass per frame. */
 .map-markers {
   position: absolute;
   top: 50%;
   left: 50%;
   isolation: isolate;
+  transform: scale(calc(1 / var(--m-per-px)))
+    translate(calc(var(--centre-x) * -1px), calc(var(--centre-y) * -1px));
 }
 
 .map-marker {
@@ -107,10 +98,9 @@
   font:
     13px/1 IBMPlexSansArabic-Bold,
     sans-serif;
-  transform: translate(-50%, -50%);
-  translate: calc((var(--x) - var(--centre-x)) / var(--m-per-px) * 1px)
-    calc((var(--y) - var(--centre-y)) / var(--m-per-px) * 1px);
-  transition-property: --x, --y;
+  transform: scale(var(--m-per-px)) translate(-50%, -50%);
+  transform-origin: 0 0;
+  transition-property: translate;
   transition-timing-function: linear;
   will-change: translate;
 }
