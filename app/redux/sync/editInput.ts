@@ -22,7 +22,7 @@ export const existing = <T>(record: T | undefined): T => {
 
 /** A field that is saved unchanged must not overwrite another phone's edit of it. */
 export const changedFrom = <T extends object>(
-  record: Record<keyof T, unknown>,
+  record: Partial<Record<keyof T, unknown>>,
   changes: T,
 ) =>
   Object.fromEntries(
