@@ -9,6 +9,7 @@ import AddDeviceScreen from '../screens/AddDeviceScreen';
 import CamelDetailScreen from '../screens/CamelDetailScreen';
 import CamelFormScreen from '../screens/CamelFormScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
+import CompareScreen from '../screens/CompareScreen';
 import DeleteAccountScreen from '../screens/DeleteAccountScreen';
 import DeviceDetailScreen from '../screens/DeviceDetailScreen';
 import FitDeviceScreen from '../screens/FitDeviceScreen';
@@ -20,10 +21,12 @@ import QuickRunScreen from '../screens/QuickRunScreen';
 import RaceBuilderScreen from '../screens/RaceBuilderScreen';
 import RaceScreen from '../screens/RaceScreen';
 import RankingScreen from '../screens/RankingScreen';
+import RaceResultsScreen from '../screens/RaceResultsScreen';
 import RegisterScreen from '../screens/RegisterScreen';
 import ReplayScreen from '../screens/ReplayScreen';
 import ResetPasswordScreen from '../screens/ResetPasswordScreen';
 import RoundFormScreen from '../screens/RoundFormScreen';
+import RunPickerScreen from '../screens/RunPickerScreen';
 import SignInScreen from '../screens/SignInScreen';
 import SupportScreen from '../screens/SupportScreen';
 import UnsentEditsScreen from '../screens/UnsentEditsScreen';
@@ -75,6 +78,9 @@ const RootNavigator = () => {
               <Stack.Screen name="RoundForm" component={RoundFormScreen} />
               <Stack.Screen name="QuickRun" component={QuickRunScreen} />
               <Stack.Screen name="LiveRace" component={LiveRaceScreen} />
+              <Stack.Screen name="RaceResults" component={RaceResultsScreen} />
+              <Stack.Screen name="Compare" component={CompareScreen} />
+              <Stack.Screen name="RunPicker" component={RunPickerScreen} />
               <Stack.Screen name="Replay" component={ReplayScreen} />
               <Stack.Screen
                 name="ChangePassword"

@@ -39,6 +39,7 @@ export type StackRoutes = {
   RaceResults: {raceId: string; roundId: string; camelId?: string};
   Replay: {raceId: string; roundId: string};
   Compare: {runs: RunRef[]};
+  RunPicker: {runs: RunRef[]; camelId?: string};
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Support: undefined;

@@ -24,12 +24,10 @@ export const stretchesOf = (run: RunSummary): Stretch[] => {
   if (lastStretch) {
     stretches.push({
       fromM: splits.length * SPLIT_M,
-      lengthM: Math.round(lastStretch.distanceM),
+      lengthM: Math.min(Math.round(lastStretch.distanceM), SPLIT_M - 1),
       timeS: lastStretch.timeS,
-      // A gap may run on from the last split, and one that no split holds lies here.
-      estimated:
-        gapSplits.includes(splits.length - 1) ||
-        (marks.includes('gap') && gapSplits.length === 0),
+      // The result does not say whether a gap reached this far.
+      estimated: marks.includes('gap'),
     });
   }
   return stretches;

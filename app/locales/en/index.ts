@@ -1,6 +1,7 @@
 export {default as account} from './account';
 export {default as camels} from './camels';
 export {default as common} from './common';
+export {default as compare} from './compare';
 export {default as devices} from './devices';
 export {default as edits} from './edits';
 export {default as failures} from './failures';
