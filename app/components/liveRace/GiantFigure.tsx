@@ -24,11 +24,9 @@ const GiantFigure = ({figure, caption, color}: Headline) => {
         <Svg
           width="100%"
           height="100%"
-          viewBox={`0 0 ${width} ${HEIGHT}`}
+          viewBox={`${-width / 2} ${-BASELINE} ${width} ${HEIGHT}`}
           style={StyleSheet.absoluteFill}>
           <Text
-            x={width / 2}
-            y={BASELINE}
             textAnchor="middle"
             fontFamily={fonts.bold}
             fontSize={FONT_SIZE}
@@ -45,8 +43,8 @@ const GiantFigure = ({figure, caption, color}: Headline) => {
 };
 
 const styles = StyleSheet.create({
-  figure: {flexGrow: 1},
-  room: {flexGrow: 1, minHeight: 72},
+  figure: {flexGrow: 1, justifyContent: 'center'},
+  room: {flexGrow: 1, minHeight: 72, maxHeight: 136},
 });
 
 export default GiantFigure;

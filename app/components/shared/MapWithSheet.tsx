@@ -60,7 +60,7 @@ const MapWithSheet = ({
           setRoomDp(last => layout.height || last)
         }>
         <MapView {...map} {...view} />
-        <View style={styles.controls}>{controls}</View>
+        {stop !== 'raised' && <View style={styles.controls}>{controls}</View>}
         {!sheetHidden && (
           <SlidingSheet heightsDp={heightsDp} stop={stop} onStop={setStop}>
             {children}

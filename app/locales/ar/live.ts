@@ -70,7 +70,7 @@ export default {
     ms: 'متر في الثانية',
   },
   replay: {
-    title: 'إعادة الشوط',
+    title: 'الإعادة',
     play: 'تشغيل',
     pause: 'إيقاف مؤقت',
     again: 'تشغيل من البداية',
