@@ -21,6 +21,8 @@ test('9. Start gate', async ({owner, phone, page}) => {
 
   await button('Assign a device to Wadha').click();
   await expect(sheet).toContainText('On Sabha');
+  await button('Close').click();
+  await button('Assign a device to Wadha').click();
   await expectAccessible(page);
   await button('Not fitted').click();
   await expect(sheet).toBeHidden();
