@@ -61,10 +61,11 @@ beforeEach(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
 });
 
-test('the camera waits until the map is ready and has a size, and moves once', () => {
+test('the camera waits until the map is ready and has room, and moves once', () => {
   const camera = {southWest: place(24), northEast: place(25), animated: false};
   render(map({camera}));
   fireEvent(screen.getByLabelText('Map'), 'mapReady');
+  fireEvent(screen.root, 'layout', {nativeEvent: {layout: {height: 60}}});
   expect(commands.fitToCoordinates).not.toHaveBeenCalled();
   fireEvent(screen.root, 'layout', {
     nativeEvent: {layout: {width: 320, height: 300}},

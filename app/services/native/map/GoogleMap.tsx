@@ -27,24 +27,24 @@ const GoogleMap = ({
 }: MapViewProps) => {
   const map = useRef<MapView>(null);
   const [isReady, setReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [heightDp, setHeightDp] = useState(0);
+  const hasRoom =
+    heightDp > bottomInsetDp + EDGE_PADDING.top + EDGE_PADDING.bottom;
 
   useEffect(() => {
-    // Android throws when asked to fit a box into a map that has no size yet.
-    if (camera && isReady && hasSize) {
+    // Android throws when asked to fit a box into a map that has no room for it.
+    if (camera && isReady && hasRoom) {
       map.current?.fitToCoordinates(
         [camera.southWest, camera.northEast].map(toCoordinate),
         {edgePadding: EDGE_PADDING, animated: camera.animated},
       );
     }
-  }, [camera, isReady, hasSize]);
+  }, [camera, isReady, hasRoom]);
 
   return (
     <View
       style={styles.frame}
-      onLayout={({nativeEvent: {layout}}) =>
-        setHasSize(layout.width > 0 && layout.height > 0)
-      }>
+      onLayout={({nativeEvent: {layout}}) => setHeightDp(layout.height)}>
       <MapView
         ref={map}
         provider={PROVIDER_GOOGLE}
