@@ -63,9 +63,3 @@ export const useFoundRuns = (camelId: MaybeId) => {
   const query = readsApi.useFoundRunsQuery(useServerId(camelId));
   return useRead(query, query.currentData);
 };
-
-/** Every point of a finished round, by camel. */
-export const useRoundTrails = (roundId: MaybeId) => {
-  const query = readsApi.useRoundTrailsQuery(roundId ?? skipToken);
-  return useRead(query, query.currentData, {isFinal: query.isSuccess});
-};

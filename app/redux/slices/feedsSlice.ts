@@ -46,7 +46,7 @@ const runOn = (standing: Standing, reply: UnpackedFeed): Standing => {
   return standingAt(standing, clock, Date.parse(serverTime));
 };
 
-export const withReply = (feed: HeldFeed, reply: UnpackedFeed): HeldFeed => {
+const withReply = (feed: HeldFeed, reply: UnpackedFeed): HeldFeed => {
   const fresh = new Set(reply.standings.map(standing => standing.camelId));
   const standings = feed.standings
     .filter(standing => !fresh.has(standing.camelId))

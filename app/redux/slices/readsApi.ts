@@ -92,10 +92,6 @@ export const readsApi = createApi({
     foundRuns: build.query(
       reading(({api}, id: string) => api.camels.foundRuns(id), 'results'),
     ),
-    roundTrails: build.query({
-      ...reading(history.loadTrails),
-      keepUnusedDataFor: 0,
-    }),
     recentCommands: build.query(
       reading(
         ({api}, id: string) => api.commands.list(id, {limit: 20}),

@@ -1,11 +1,4 @@
-import {
-  unpackFeed,
-  type FeedPoint,
-  type PackedFeed,
-  type PastRun,
-  type RunsQuery,
-} from '@midmar/core';
-import {NO_FEED, withReply} from '../slices/feedsSlice';
+import type {PastRun, RunsQuery} from '@midmar/core';
 import {beginRead, type UserScope} from './userScope';
 
 const RUNS_PER_PAGE = 20;
@@ -37,21 +30,4 @@ export const loadRunsPage = async (
     accept({latestRuns: {put: [{id: filter.camelId, runs}]}});
   }
   return {runs, isLast: runs.length < RUNS_PER_PAGE};
-};
-
-export const loadTrails = async (
-  {api}: UserScope,
-  roundId: string,
-): Promise<Record<string, FeedPoint[]>> => {
-  const {camelIds} = await api.rounds.get(roundId);
-  let feed = NO_FEED;
-  let reply: PackedFeed;
-  do {
-    reply = await api.rounds.packedFeed(roundId, feed.cursor);
-    feed = withReply(feed, unpackFeed(reply, camelIds));
-  } while (reply.more);
-  // Frozen at the top, so that Immer does not go through every point.
-  return Object.freeze(
-    Object.fromEntries(camelIds.map(id => [id, feed.trails[id]?.flat() ?? []])),
-  );
 };

@@ -18,7 +18,7 @@ export interface ClockReading {
   receivedAt: number;
 }
 
-export interface CallOptions {
+interface CallOptions {
   token?: string;
   onAnswer: (reading: ClockReading) => void;
   onSilence: () => void;
