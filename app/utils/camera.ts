@@ -1,7 +1,6 @@
+import {METRES_PER_DEGREE} from '@midmar/core';
 import {extent} from 'd3-array';
 import type {LatLng, MapCamera} from '../services/map';
-
-const METRES_PER_DEGREE = 111_195;
 
 interface CameraOptions {
   animated?: boolean;

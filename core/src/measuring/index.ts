@@ -16,7 +16,7 @@ export {
   readFix,
 } from './fix.ts';
 export {measureRun} from './measureRun.ts';
-export {decodePath, thinTrail} from './path.ts';
+export {decodePath, METRES_PER_DEGREE, thinTrail} from './path.ts';
 export {standingsAt} from './replay.ts';
 export {fixWindowOf, type MeasuredRound, type TimeSpan} from './round.ts';
 export {

@@ -2,7 +2,7 @@ import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 import type {Place} from './fix.ts';
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 const PATH_TOLERANCE_M = 3;
 
 /** The points needed to draw a trail to within `toleranceM`. Keeps the first and the last. */
