@@ -46,7 +46,7 @@ const CamelsScreen = () => {
           : undefined
       }
       actions={
-        hasCamels && (
+        (hasCamels || failure) && (
           <>
             <IconButton
               icon={Trophy}
@@ -89,15 +89,10 @@ const CamelsScreen = () => {
             <EmptyState
               icon={TAB_ICONS.Camels}
               title={t('camels.empty.title')}
-              body={t('camels.empty.body')}
-            />
+              body={t('camels.empty.body')}>
+              <Button icon={Plus} title={t('camels.add')} onPress={onAdd} />
+            </EmptyState>
           </Unloaded>
-          <Button
-            icon={Plus}
-            kind={failure ? 'outline' : 'primary'}
-            title={t('camels.add')}
-            onPress={onAdd}
-          />
         </ScrollBody>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import type {Language, SpeedUnit} from '@midmar/core';
+import {foldTyping, speedIn, type Language, type SpeedUnit} from '@midmar/core';
 import moment from 'moment';
 import 'moment/locale/ar-ly';
 import {translators} from '../locales';
@@ -11,8 +11,6 @@ moment.locale('en');
 const MOMENT_LOCALES: Record<Language, string> = {en: 'en', ar: 'ar-ly'};
 
 const DIRECTIONS = {en: 'ltr', ar: 'rtl'} as const;
-
-const SPEED_FACTORS: Record<SpeedUnit, number> = {kmh: 3.6, ms: 1};
 
 /** Epoch milliseconds, an ISO time or a `YYYY-MM-DD` day. */
 type When = number | string;
@@ -36,7 +34,7 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     value: string | number,
     unit: SpeedUnit | 'm' | 'km' | 's' | 'min' | 'h',
   ) => `${value}\u00a0${t(`units.${unit}`)}`;
-  const inSpeedUnit = (speedMs: number) => speedMs * SPEED_FACTORS[speedUnit];
+  const inSpeedUnit = (speedMs: number) => speedIn(speedUnit, speedMs);
   const speedValue = (speedMs: number) => inSpeedUnit(speedMs).toFixed(1);
   const metres = (distanceM: number) =>
     measure(number(Math.round(distanceM)), 'm');
@@ -108,6 +106,8 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     /** `86%`, with the sign on the same side in both languages. */
     percent: (value: number) =>
       language === 'ar' ? `\u2066${value}%\u2069` : `${value}%`,
+    /** `985 120 77`: an identity number, whose groups keep their order in Arabic. */
+    code: (text: string) => `\u2068${foldTyping(text)}\u2069`,
     /** `9 Jan 2027` */
     date,
     /** `9 Jan` */

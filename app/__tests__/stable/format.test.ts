@@ -65,6 +65,10 @@ test.each([
   expect(plain(arabic[kind](...input))).toBe(ar);
 });
 
+test('an identity number keeps its groups in order, in the digits 0–9', () => {
+  expect(arabic.code('٩٨٥ ١٢٠')).toBe('\u2068985 120\u2069');
+});
+
 test('speeds follow the chosen unit', () => {
   expect(plain(createFormat('en', 'ms').speed(10))).toBe('10.0 m/s');
 });

@@ -18,8 +18,6 @@ interface ProfileCardProps {
   form: CamelForm | undefined;
 }
 
-const IDENTITY = ['registrationNo', 'microchipNo', 'ownerLabel'] as const;
-
 const ProfileCard = ({camel, form}: ProfileCardProps) => {
   const {t} = useTranslation();
   const format = useFormat();
@@ -30,6 +28,16 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
       t('camels.detail.born', {year: camel.birthYear}),
     camel.breed,
   );
+  const {registrationNo, microchipNo, ownerLabel} = camel;
+  const identity = [
+    registrationNo &&
+      t('camels.detail.registrationNo', {value: format.code(registrationNo)}),
+    microchipNo &&
+      t('camels.detail.microchipNo', {value: format.code(microchipNo)}),
+    ownerLabel && t('camels.detail.ownerLabel', {value: ownerLabel}),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Card>
@@ -38,11 +46,11 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
         <View style={styles.words}>
           <Txt variant="heading">{useCamelClass(camel)}</Txt>
           {origin !== '' && <Txt variant="detail">{origin}</Txt>}
-          {IDENTITY.filter(field => camel[field]).map(field => (
-            <Txt key={field} variant="detail" color="muted" selectable>
-              {t(`camels.detail.${field}`, {value: camel[field]})}
+          {identity !== '' && (
+            <Txt variant="detail" color="muted">
+              {identity}
             </Txt>
-          ))}
+          )}
           <Row>
             <UnsentMark id={camel.id} />
           </Row>

@@ -47,7 +47,10 @@ const CamelPickerRow = ({
         <View style={styles.words}>
           <Txt weight="bold">{camel.name}</Txt>
           <Txt variant="detail" color="muted">
-            {format.facts(camelClass, camel.registrationNo)}
+            {format.facts(
+              camelClass,
+              camel.registrationNo && format.code(camel.registrationNo),
+            )}
           </Txt>
           {renderDetail && <Row wrap>{renderDetail(camel)}</Row>}
         </View>

@@ -18,7 +18,8 @@ interface SearchableCamelsProps extends Omit<FlatListProps<Camel>, 'data'> {
   withSex?: boolean;
 }
 
-const idOf = (camel: Camel) => camel.id;
+/** By position, so that a keystroke refills the rows instead of building new ones. */
+const slotOf = (_: Camel, index: number) => String(index);
 
 /** The camels that match, under a search field and filters that stay in view. */
 const SearchableCamels = ({
@@ -47,8 +48,8 @@ const SearchableCamels = ({
       <ListBody
         ref={scroller}
         data={search.matches}
-        keyExtractor={idOf}
-        // Each keystroke may replace every row that is drawn.
+        keyExtractor={slotOf}
+        // Each keystroke may refill every row that is drawn.
         windowSize={3}
         contentContainerStyle={styles.rows}
         {...list}

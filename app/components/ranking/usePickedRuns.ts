@@ -1,7 +1,11 @@
 import {useState} from 'react';
 import type {RunRef} from '../../navigation/routes';
+import {MAX_COMPARED_RUNS, MIN_COMPARED_RUNS} from '../compare/comparison';
 
-export const COMPARED_RUNS = {least: 2, most: 4};
+export const COMPARED_RUNS = {
+  least: MIN_COMPARED_RUNS,
+  most: MAX_COMPARED_RUNS,
+};
 
 const sameAs = (run: RunRef) => (other: RunRef) =>
   run.roundId === other.roundId && run.camelId === other.camelId;

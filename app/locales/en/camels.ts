@@ -48,7 +48,7 @@ export default {
     changeDevice: 'Change device',
     fitDevice: 'Fit a device',
     show: 'Show',
-    sections: {overview: 'Overview', races: 'Past races', notes: 'Notes'},
+    sections: {overview: 'Profile', races: 'Past races', notes: 'Notes'},
     registrationNo: 'Reg. {{value}}',
     microchipNo: 'Chip {{value}}',
     ownerLabel: 'Owner: {{value}}',
