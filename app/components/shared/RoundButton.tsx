@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   halo: {position: 'absolute', pointerEvents: 'none'},
   button: {
     justifyContent: 'center',
-    padding: space.lg,
+    padding: space.md,
     boxShadow: shadows.raised,
   },
 });
