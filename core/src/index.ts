@@ -30,3 +30,4 @@ export * from './rules/devices.ts';
 export * from './rules/edits.ts';
 export * from './rules/fittings.ts';
 export * from './rules/races.ts';
+export * from './rules/speedUnits.ts';

@@ -4,6 +4,9 @@ import {SessionsModule} from './auth/sessions.module.ts';
 import {CamelsModule} from './camels/camels.module.ts';
 import {CommandsModule} from './commands/commands.module.ts';
 import {DevicesModule} from './devices/devices.module.ts';
+import {ExportModule} from './export/export.module.ts';
+import {FormModule} from './form/form.module.ts';
+import {FoundRunsModule} from './found-runs/found-runs.module.ts';
 import {HealthModule} from './health/health.module.ts';
 import {IngestModule} from './ingest/ingest.module.ts';
 import {LiveModule} from './live/live.module.ts';
@@ -16,6 +19,7 @@ import {ResultsModule} from './results/results.module.ts';
 import {RoundsModule} from './rounds/rounds.module.ts';
 import {SocketModule} from './socket/socket.module.ts';
 import {SupportModule} from './support/support.module.ts';
+import {TrainingModule} from './training/training.module.ts';
 import {UsersModule} from './users/users.module.ts';
 
 @Module({
@@ -25,6 +29,9 @@ import {UsersModule} from './users/users.module.ts';
     CamelsModule,
     CommandsModule,
     DevicesModule,
+    ExportModule,
+    FormModule,
+    FoundRunsModule,
     HealthModule,
     IngestModule,
     LiveModule,
@@ -38,6 +45,7 @@ import {UsersModule} from './users/users.module.ts';
     SessionsModule,
     SocketModule,
     SupportModule,
+    TrainingModule,
     UsersModule,
   ],
 })

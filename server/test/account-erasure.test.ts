@@ -33,6 +33,7 @@ const busyOwner = async (host = server) => {
     host.clock.advance(60_000);
     await report({fixes: gallop(t0, {forS: 60})});
   }
+  await api.camels.foundRuns(camelId);
   return stable;
 };
 

@@ -14,7 +14,9 @@ afterAll(server.close);
 const {clock} = server;
 
 const historyOf = ({user}, camelId, since = 0) =>
-  findWornDevices(server.database.manager, user.id, new Date(since), camelId);
+  findWornDevices(server.database.manager, user.id, new Date(since)).then(
+    worn => worn.filter(each => each.camelId === (camelId ?? each.camelId)),
+  );
 
 describe('assigning', () => {
   it('unlinks the device’s old camel and the camel’s old device', async () => {

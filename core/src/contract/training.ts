@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import {calendarDay, id, instant} from '../input/fields.ts';
+import {failsAs} from '../input/problems.ts';
+import {BROKE_TOGETHER_MS} from '../measuring/findRuns.ts';
 import {
   MAX_CAMELS_PER_ROUND,
   roundDistance,
@@ -34,8 +36,24 @@ export const foundRunSchema = loggedRunSchema.extend({
 });
 export type FoundRun = z.infer<typeof foundRunSchema>;
 
+type RunBreak = z.infer<typeof runBreakSchema>;
+
+const areOfDistinctCamels = (runs: RunBreak[]) =>
+  new Set(runs.map(run => run.camelId)).size === runs.length;
+
+/** A run's companions may have broken on either side of it. */
+const areOfOneBreak = (runs: RunBreak[]) => {
+  const times = runs.map(run => Date.parse(run.brokeAt));
+  return Math.max(...times) - Math.min(...times) <= 2 * BROKE_TOGETHER_MS;
+};
+
 export const runRecoverySchema = trainingRoundSchema.extend({
-  runs: z.array(runBreakSchema).min(1).max(MAX_CAMELS_PER_ROUND),
+  runs: z
+    .array(runBreakSchema)
+    .min(1)
+    .max(MAX_CAMELS_PER_ROUND)
+    .refine(areOfDistinctCamels, failsAs('repeated'))
+    .refine(areOfOneBreak),
   /** Absent: `recoveredDistanceM` of the runs. */
   distanceM: roundDistance.optional(),
 });

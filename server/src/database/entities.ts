@@ -7,6 +7,7 @@ import {FittingEntity} from '../devices/fitting.entity.ts';
 import {HardwareEntity} from '../devices/hardware.entity.ts';
 import {FixSourceEntity} from '../fix-log/fix-source.entity.ts';
 import {FixEntity} from '../fix-log/fix.entity.ts';
+import {LoggedRunEntity} from '../found-runs/logged-run.entity.ts';
 import {RoundEntryEntity} from '../live/round-entry.entity.ts';
 import {RoundPointEntity} from '../live/round-point.entity.ts';
 import {QueuedMailEntity} from '../mail/queued-mail.entity.ts';
@@ -30,6 +31,7 @@ export const ENTITIES = [
   FixEntity,
   FixSourceEntity,
   HardwareEntity,
+  LoggedRunEntity,
   NoteEntity,
   PasswordResetEntity,
   PhotoEntity,

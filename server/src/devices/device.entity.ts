@@ -60,6 +60,10 @@ export class DeviceEntity extends OwnedRecord {
   @Column('double precision', {nullable: true})
   lastLng!: number | null;
 
+  /** Its oldest fix since the last `markUnscanned`. */
+  @Column('timestamptz', {nullable: true})
+  unscannedFrom!: Date | null;
+
   /** How much of its burst of reports was spent as of `lastSeenAt`. */
   @Column('real', {default: 0})
   burstSpent!: number;

@@ -1,4 +1,5 @@
 import {In, type EntityManager} from 'typeorm';
+import {markUnscanned} from '../fix-log/mark-unscanned.ts';
 import {bury} from '../records/ownership.ts';
 import {DeviceEntity} from './device.entity.ts';
 import {applySwap} from './fitting.ts';
@@ -24,6 +25,7 @@ export const releaseDevice = async (
     {deviceId: device.id, camelId: null},
     {at: now, onArrival: true},
   );
+  await markUnscanned(manager, {deviceIds: [device.id]});
   await dropClaims(manager, [device]);
   await bury(manager, device.ownerId, [device.id]);
 };

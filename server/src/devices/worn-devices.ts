@@ -8,12 +8,11 @@ export interface WornDevice {
   until: Date | null;
 }
 
-/** Which devices the owner's camels, or one of them, have worn since a time. Oldest first. */
+/** Which devices the owner's camels have worn since a time. Oldest first. */
 export const findWornDevices = (
   manager: EntityManager,
   ownerId: string,
   since: Date,
-  camelId?: string,
 ): Promise<WornDevice[]> =>
   // Putting a device on the camel that wears it must not cut a run in two, so touching spans are joined.
   manager.query(
@@ -21,9 +20,9 @@ export const findWornDevices = (
      FROM (
        SELECT "camelId", "deviceId", unnest(range_agg(tstzrange(at, until))) AS span
        FROM fittings
-       WHERE "ownerId" = $1 AND (until IS NULL OR until > $2) AND ($3::uuid IS NULL OR "camelId" = $3)
+       WHERE "ownerId" = $1 AND (until IS NULL OR until > $2)
        GROUP BY "camelId", "deviceId"
      ) spans
      ORDER BY "from", "camelId"`,
-    [ownerId, since, camelId ?? null],
+    [ownerId, since],
   );

@@ -13,4 +13,9 @@ export class FixSourceEntity {
   @Index('fix_sources_device', {unique: true})
   @Column('uuid')
   deviceId!: string;
+
+  /** Its fixes from here on have still to be searched for runs. */
+  @Index('fix_sources_unscanned')
+  @Column('timestamptz', {nullable: true})
+  unscannedFrom!: Date | null;
 }

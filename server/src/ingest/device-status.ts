@@ -24,6 +24,7 @@ export interface DeviceStatus {
   lastFixAt: number | null;
   lastLat: number | null;
   lastLng: number | null;
+  unscannedFrom: number | null;
 }
 
 /** Counts a report against the device's limit, as a leaky bucket. False if it is over. */
@@ -41,6 +42,7 @@ export const admitReport = (device: DeviceStatus, now: number): boolean => {
 
 export const notePosition = (device: DeviceStatus, fixes: Fix[]): void => {
   for (const {t, lat, lng} of fixes) {
+    device.unscannedFrom = Math.min(t, device.unscannedFrom ?? t);
     if (t > (device.lastFixAt ?? -Infinity)) {
       device.lastFixAt = t;
       device.lastLat = lat;
@@ -69,10 +71,11 @@ const SAVE = `
     "batteryPct" = status."batteryPct", "lowBatteryTold" = status."lowBatteryTold",
     "burstSpent" = status."burstSpent", "lastSeenAt" = ${timestampOf('status."lastSeenAt"')},
     "lastFixAt" = ${timestampOf('status."lastFixAt"')},
+    "unscannedFrom" = ${timestampOf('status."unscannedFrom"')},
     "lastLat" = status."lastLat", "lastLng" = status."lastLng"
   FROM json_to_recordset($1) AS status (
     id uuid, "batteryPct" smallint, "lowBatteryTold" boolean, "burstSpent" real,
-    "lastSeenAt" float8, "lastFixAt" float8, "lastLat" float8, "lastLng" float8
+    "lastSeenAt" float8, "lastFixAt" float8, "lastLat" float8, "lastLng" float8, "unscannedFrom" float8
   )
   WHERE devices.id = status.id`;
 

@@ -38,6 +38,7 @@ const LOCK_DEVICES = `
     SELECT id, "ownerId", "batteryPct", "lowBatteryTold", "burstSpent", "lastLat", "lastLng",
       ${epochMsOf('"lastSeenAt"')} AS "lastSeenAt",
       ${epochMsOf('"lastFixAt"')} AS "lastFixAt",
+      ${epochMsOf('"unscannedFrom"')} AS "unscannedFrom",
       ${epochMsOf('"takesFixesFrom"')} AS "takesFixesFrom"
     FROM devices WHERE serial = unit.serial FOR NO KEY UPDATE SKIP LOCKED
   ) device ON true

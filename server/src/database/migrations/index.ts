@@ -9,6 +9,7 @@ import {Results1799000003200} from './1799000003200-results.ts';
 import {Fittings1799000004000} from './1799000004000-fittings.ts';
 import {Commands1799000004100} from './1799000004100-commands.ts';
 import {Push1799000004200} from './1799000004200-push.ts';
+import {LoggedRuns1799000005000} from './1799000005000-logged-runs.ts';
 
 export const MIGRATIONS = [
   // TypeORM runs them in the order of the times in their names.
@@ -23,4 +24,5 @@ export const MIGRATIONS = [
   Fittings1799000004000,
   Commands1799000004100,
   Push1799000004200,
+  LoggedRuns1799000005000,
 ];

@@ -1,0 +1,128 @@
+import {Injectable} from '@nestjs/common';
+import {
+  BROKE_TOGETHER_MS,
+  brokeTogether,
+  RUN_MARGIN_MS,
+  type FoundRun,
+} from '@midmar/core';
+import {partition, uniq} from 'es-toolkit';
+import {DataSource, type EntityManager} from 'typeorm';
+import {CamelEntity} from '../camels/camel.entity.ts';
+import {findWornDevices, type WornDevice} from '../devices/worn-devices.ts';
+import {RoundDeadlines} from '../live/round-deadlines.ts';
+import {Clock} from '../platform/clock.ts';
+import {findOwned} from '../records/ownership.ts';
+import {findLoggedRuns, type CamelRun} from './logged-runs.ts';
+import {RunScanner} from './run-scanner.ts';
+
+/** A run whose last fast fix is newer than this may still be going on. */
+const OVER_AFTER_MS = 12_000;
+
+const devicesOf = (worn: WornDevice[]) =>
+  uniq(worn.map(({deviceId}) => deviceId));
+
+export const brokeAround = (run: CamelRun, at: Date): boolean =>
+  brokeTogether({brokeAt: run.brokeAt.getTime()}, {brokeAt: at.getTime()});
+
+const toLoggedRun = ({
+  camelId,
+  brokeAt,
+  endedAt,
+  distanceM,
+  avgSpeedMs,
+}: CamelRun) => ({
+  camelId,
+  brokeAt: brokeAt.toISOString(),
+  endedAt: endedAt.toISOString(),
+  distanceM,
+  avgSpeedMs,
+});
+
+@Injectable()
+export class FoundRunsService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly clock: Clock,
+    private readonly deadlines: RoundDeadlines,
+    private readonly scanner: RunScanner,
+  ) {}
+
+  async ofCamel(ownerId: string, camelId: string): Promise<FoundRun[]> {
+    const {manager} = this.database;
+    await findOwned(manager, CamelEntity, ownerId, camelId);
+    await this.deadlines.settle(ownerId);
+    const from = this.scanner.logStart();
+    const [own, others] = partition(
+      await findWornDevices(manager, ownerId, from),
+      worn => worn.camelId === camelId,
+    );
+
+    await this.scanner.catchUp({deviceIds: devicesOf(own)});
+    const logged = await findLoggedRuns(
+      manager,
+      own,
+      [{from, to: this.clock.date()}],
+      this.overBy(),
+    );
+    const runs = logged.filter(({held}) => !held);
+    const beside = await this.unsavedBeside(runs, others);
+    return runs.map(run => ({
+      ...toLoggedRun(run),
+      companions: beside
+        .filter(other => brokeAround(other, run.brokeAt))
+        .map(toLoggedRun),
+    }));
+  }
+
+  /** The scanned runs of these camels that broke around any of these times. */
+  brokenAround(
+    manager: EntityManager,
+    worn: WornDevice[],
+    times: Date[],
+  ): Promise<CamelRun[]> {
+    const spans = times.map(at => ({
+      from: new Date(at.getTime() - BROKE_TOGETHER_MS),
+      to: new Date(at.getTime() + BROKE_TOGETHER_MS),
+    }));
+    return findLoggedRuns(manager, worn, spans, this.overBy());
+  }
+
+  /** What these camels have worn, with all its fixes scanned. Call it outside a transaction. */
+  async scannedWear(
+    ownerId: string,
+    camelIds: string[],
+  ): Promise<WornDevice[]> {
+    const all = await findWornDevices(
+      this.database.manager,
+      ownerId,
+      this.scanner.logStart(),
+    );
+    const worn = all.filter(({camelId}) => camelIds.includes(camelId));
+    await this.scanner.catchUp({deviceIds: devicesOf(worn)});
+    return worn;
+  }
+
+  private async unsavedBeside(
+    runs: CamelRun[],
+    others: WornDevice[],
+  ): Promise<CamelRun[]> {
+    const [newest] = runs;
+    if (!newest) {
+      return [];
+    }
+    await this.scanner.catchUp({
+      deviceIds: devicesOf(others),
+      before: new Date(newest.endedAt.getTime() + RUN_MARGIN_MS),
+    });
+    const beside = await this.brokenAround(
+      this.database.manager,
+      others,
+      runs.map(({brokeAt}) => brokeAt),
+    );
+    return beside.filter(({held}) => !held);
+  }
+
+  private overBy(): Date {
+    return new Date(this.clock.now() - OVER_AFTER_MS);
+  }
+}

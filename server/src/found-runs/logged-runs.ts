@@ -1,0 +1,48 @@
+import {ROUND_TIME_LIMIT_MS} from '@midmar/core';
+import type {EntityManager} from 'typeorm';
+import type {WornDevice} from '../devices/worn-devices.ts';
+import type {LoggedRunEntity} from './logged-run.entity.ts';
+
+export type CamelRun = Omit<LoggedRunEntity, 'sourceId' | 'hasGap'> &
+  Pick<WornDevice, 'camelId' | 'deviceId'> & {held: boolean};
+
+/** How far a camel may gallop on past the line, or before a late Start, within the same run. */
+const RUN_OUT_M = 500;
+const MEASURING_SLACK_M = 100;
+
+// A round made after it ended was saved from this run, over whatever distance the owner chose.
+const IS_HELD = `EXISTS (
+  SELECT FROM rounds round
+  LEFT JOIN results result ON result."roundId" = round.id AND result."camelId" = worn."camelId"
+  WHERE round."ownerId" = source."ownerId" AND worn."camelId" = ANY(round."camelIds")
+    AND round."startedAt" BETWEEN run."brokeAt" - interval '${ROUND_TIME_LIMIT_MS} ms' AND run."endedAt"
+    AND coalesce(round."endedAt", 'infinity') > run."brokeAt"
+    AND (
+      round.status = 'live'
+      OR round."createdAt" > round."endedAt"
+      OR result."distanceM" >= run."distanceM" - CASE WHEN result.finished THEN ${RUN_OUT_M} ELSE ${MEASURING_SLACK_M} END
+        AND (run."hasGap" OR 'gap' <> ALL(result.marks))
+    )
+)`;
+
+const RUNS = `
+  SELECT worn."camelId", worn."deviceId", run."brokeAt", run."endedAt", run."distanceM", run."avgSpeedMs",
+    ${IS_HELD} AS held
+  FROM json_to_recordset($1) AS worn ("camelId" uuid, "deviceId" uuid, "from" timestamptz, until timestamptz)
+  JOIN camels ON camels.id = worn."camelId" AND NOT camels.deleted
+  JOIN fix_sources source ON source."deviceId" = worn."deviceId"
+  JOIN logged_runs run ON run."sourceId" = source.id AND tstzrange(worn."from", worn.until) @> run."brokeAt"
+  WHERE run."endedAt" <= $3 AND EXISTS (
+    SELECT FROM json_to_recordset($2) AS span ("from" timestamptz, "to" timestamptz)
+    WHERE run."brokeAt" BETWEEN span."from" AND span."to"
+  )
+  ORDER BY run."brokeAt" DESC`;
+
+/** The runs that broke within any of the spans, while those devices were worn. Newest first. */
+export const findLoggedRuns = (
+  manager: EntityManager,
+  worn: WornDevice[],
+  spans: {from: Date; to: Date}[],
+  endedBy: Date,
+): Promise<CamelRun[]> =>
+  manager.query(RUNS, [JSON.stringify(worn), JSON.stringify(spans), endedBy]);
