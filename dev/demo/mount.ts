@@ -66,16 +66,20 @@ export class Mount {
   /** Gives the time at which it comes to a stand. */
   pullUp(t: number): number {
     if (this.replaying) {
-      const standsAt = this.camel.walk(t, 0);
-      const [from, to] = [this.camel.truthAt(t), this.motion(t)];
-      this.motion = at => moved(this.camel.locate(at), from, to);
-      this.replaying = false;
-      return standsAt;
+      this.standAt(t, this.motion(t));
+      return t;
     }
     if (t < this.finishesAt - SLOWING_MS) {
       this.run(t, MIN_ROUND_DISTANCE_M);
     }
     return this.camel.walk(Math.max(t, this.finishesAt + SLOWING_MS), 0);
+  }
+
+  /** Any later run follows the oval's shape from this place. */
+  standAt(t: number, place: Place): void {
+    const from = this.camel.truthAt(this.camel.walk(t, 0));
+    this.motion = at => moved(this.camel.locate(at), from, place);
+    this.replaying = false;
   }
 
   goBackAt(t: number): void {

@@ -1,8 +1,12 @@
 import {setInterval} from 'node:timers/promises';
-import type {DeviceSettings} from '@midmar/core';
+import {type DeviceSettings, metresBetween, type Place} from '@midmar/core';
 import {clientOf} from '@midmar/server/testing/client';
 import {delay, noop} from 'es-toolkit';
-import {type RecordedFix, SimulatedDevice} from '../simulator/index.ts';
+import {
+  type RecordedFix,
+  SimulatedDevice,
+  START_LINE,
+} from '../simulator/index.ts';
 import {Mount} from './mount.ts';
 import type {DemoServer} from './seed.ts';
 import type {DemoUnit} from './units.ts';
@@ -11,6 +15,9 @@ const WATCH_EVERY_MS = 200;
 const HEARTBEAT_MS = 5000;
 /** Seen standing at both ends, the way back is not taken for a run. */
 const STAND_MS = 11_000;
+/** Across a shorter silence, a jump would be taken for part of a run. */
+const JUST_SEEN_MS = 120_000;
+const TRACK_WIDTH_M = 40;
 
 interface LiveRound {
   id: string;
@@ -28,15 +35,26 @@ const LIVE_ROUNDS = `
   WHERE r.status = 'live' AND d.serial = ANY($1)
   GROUP BY r.id`;
 
-/** A device remembers what it was told before a restart. */
+interface Memory extends Place {
+  settings: DeviceSettings;
+  reporting: boolean;
+  justSeen: boolean | null;
+}
+
+/** After a restart a device keeps what it was told, and a camel just seen out on the oval is still there. */
 const switchOn = async ({url, database, clock}: DemoServer, unit: DemoUnit) => {
-  const [memory] = await database.query<
-    {settings: DeviceSettings; reporting: boolean}[]
-  >(
-    'SELECT "confirmedSettings" AS settings, reporting FROM devices WHERE serial = $1',
-    [unit.serial],
+  const now = clock.now();
+  const [memory] = await database.query<Memory[]>(
+    `SELECT "confirmedSettings" AS settings, reporting,
+       "lastLat" AS lat, "lastLng" AS lng, "lastFixAt" > $2 AS "justSeen"
+     FROM devices WHERE serial = $1`,
+    [unit.serial, new Date(now - JUST_SEEN_MS)],
   );
   const mount = new Mount(unit);
+  if (memory?.justSeen && metresBetween(memory, START_LINE) > TRACK_WIDTH_M) {
+    mount.standAt(now, memory);
+    mount.goBackAt(now + STAND_MS);
+  }
   const device = new SimulatedDevice({
     ...unit,
     url,

@@ -1,4 +1,4 @@
-import {brokeTogether, findRuns, recoveredDistanceM} from '@midmar/core';
+import {metresBetween, recoveredDistanceM} from '@midmar/core';
 import {clientOf, startTestServer} from '@midmar/server/testing';
 import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
 import {DAY_MS, dayOf} from '../demo/days.ts';
@@ -8,6 +8,7 @@ import {
   SettableClock,
   startRaceDay,
 } from '../demo/index.ts';
+import {placeOnOval, reportedFixOf} from '../simulator/index.ts';
 
 const clock = new SettableClock();
 const noon = new Date().setHours(12, 0, 0, 0);
@@ -97,18 +98,32 @@ test('the history has a gap, a did-not-finish and the new best that a note speak
   ).toContain('running');
 });
 
-test('the fix log holds this morning’s run of four camels that broke together', async () => {
-  const logs = await server.database.query(
-    `SELECT json_agg(json_build_object('t', extract(epoch FROM t) * 1000, 'lat', lat, 'lng', lng)) AS fixes
-     FROM fixes WHERE t > $1 GROUP BY "sourceId"`,
-    [new Date(noon - DAY_MS / 2)],
-  );
-  const found = logs.flatMap(({fixes}) => findRuns(fixes));
+test('the only run to recover is this morning’s, of four camels together', async () => {
+  const camels = await api.camels.list();
+  const found = (
+    await Promise.all(camels.map(({id}) => api.camels.foundRuns(id)))
+  ).flat();
 
-  expect(found.map(run => brokeTogether(run, found[0]))).toEqual(
-    Array(4).fill(true),
-  );
+  expect(
+    found.map(run => [dayOf(Date.parse(run.brokeAt)), run.companions.length]),
+  ).toEqual(Array(4).fill([dayOf(noon), 3]));
   expect(recoveredDistanceM(found)).toBe(2000);
+});
+
+test('a camel that was out on the oval is still there after a restart', async () => {
+  const [unit] = (await seedDemoStable(server, DEMO_LOGIN)).units;
+  const fix = reportedFixOf({...placeOnOval(700), t: clock.now() - 20_000});
+  await server.as(unit.secret).api.deviceLink.report({fixes: [fix]});
+  const device = async () =>
+    (await api.devices.list()).find(({serial}) => serial === unit.serial);
+
+  onTestFinished((await startRaceDay(server, [unit])).stop);
+
+  await expect
+    .poll(device, {timeout: 60_000})
+    .not.toMatchObject({lastFixAt: fix.t});
+  const {lastLat: lat, lastLng: lng} = await device();
+  expect(metresBetween({lat, lng}, fix)).toBeLessThan(10);
 });
 
 test('a spare paired by another account runs that account’s round', async () => {
