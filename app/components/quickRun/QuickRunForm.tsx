@@ -43,7 +43,7 @@ const QuickRunForm = ({remembered, onStarted}: QuickRunFormProps) => {
       title={t('training.quickRun.title')}
       subtitle={t('training.quickRun.subtitle')}
       control={form.control}>
-      <StartNote camelIds={camelIds} />
+      <StartNote roundId={id} camelIds={camelIds} />
       <Button
         icon={Zap}
         title={t('training.quickRun.start')}

@@ -1,7 +1,8 @@
 import type {Round} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../assets/theme';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
 import ReadinessRows from './ReadinessRows';
@@ -19,18 +20,20 @@ const OpenRoundCard = ({round}: OpenRoundCardProps) => {
   return (
     <Card style={styles.card}>
       <RoundTitle round={round} next />
-      <ReadinessRows camelIds={camelIds} />
-      <Button
-        kind="quiet"
-        title={t('races.round.editTitle')}
-        onPress={() => navigation.navigate('RoundForm', {raceId, roundId})}
-      />
+      <View>
+        <ReadinessRows camelIds={camelIds} />
+        <Button
+          kind="quiet"
+          title={t('races.round.editTitle')}
+          onPress={() => navigation.navigate('RoundForm', {raceId, roundId})}
+        />
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 0, paddingBottom: 0},
+  card: {gap: space.sm, paddingBottom: 0},
 });
 
 export default OpenRoundCard;

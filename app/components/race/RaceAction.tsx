@@ -64,7 +64,7 @@ const RaceAction = ({raceId, round, onOpen}: RaceActionProps) => {
             {round.name}
           </Txt>
           {round.status === 'draft' ? (
-            <StartNote camelIds={round.camelIds} />
+            <StartNote roundId={round.id} camelIds={round.camelIds} />
           ) : (
             <Txt variant="detail" color="muted" centered>
               {t(

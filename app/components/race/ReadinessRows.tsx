@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
   },
   camel: {
     flex: 1,

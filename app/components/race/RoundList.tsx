@@ -20,7 +20,7 @@ interface RoundListProps {
 }
 
 /** Room for the round before the open one. */
-const LEAD_IN_DP = 112;
+const LEAD_IN_DP = 108;
 
 /** A race's rounds on the dome. The open one is scrolled into view. */
 const RoundList = ({rounds, openId, onPress}: RoundListProps) => {

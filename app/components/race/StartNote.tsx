@@ -5,18 +5,21 @@ import {
   selectCamelsById,
   selectDevicesById,
   selectIsOffline,
+  selectLiveRound,
 } from '../../redux/selectors';
 import Txt from '../shared/Txt';
 import {obstacleOf} from './obstacle';
 
 interface StartNoteProps {
+  roundId: string;
   camelIds: string[];
 }
 
 /** What the trainer should know before pressing Start. */
-const StartNote = ({camelIds}: StartNoteProps) => {
+const StartNote = ({roundId, camelIds}: StartNoteProps) => {
   const {t} = useTranslation();
   const offline = useAppSelector(selectIsOffline);
+  const live = useAppSelector(selectLiveRound);
   const camels = useAppSelector(selectCamelsById);
   const devices = useAppSelector(selectDevicesById);
   const obstacle = obstacleOf(camelIds, camels, devices);
@@ -29,6 +32,9 @@ const StartNote = ({camelIds}: StartNoteProps) => {
 
   if (offline) {
     return say(t('races.start.needsNetwork'), 'goldInk');
+  }
+  if (live && live.id !== roundId) {
+    return say(t('failures.another_round_live'), 'red');
   }
   if (camelIds.length === 0) {
     return say(t('failures.round_has_no_camels'), 'muted');

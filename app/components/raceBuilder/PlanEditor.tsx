@@ -5,6 +5,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useProblemText} from '../../utils/useSchemaForm';
+import {useIsCramped} from '../liveRace/useIsCramped';
 import ReadinessRows from '../race/ReadinessRows';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
@@ -15,6 +16,7 @@ import PinnedFooter from '../shared/PinnedFooter';
 import Screen from '../shared/Screen';
 import ScrollBody from '../shared/ScrollBody';
 import SectionTitle from '../shared/SectionTitle';
+import Segmented from '../shared/Segmented';
 import Txt from '../shared/Txt';
 import LineUpPicker from './LineUpPicker';
 import {DISTANCE_PRESETS_M, type PlanControl} from './plan';
@@ -31,6 +33,7 @@ interface PlanEditorProps {
 const PlanEditor = ({control, children, ...header}: PlanEditorProps) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const Presets = useIsCramped() ? Chips : Segmented;
   const [picking, setPicking] = useState(false);
   const distance = useController({control, name: 'distanceM'}).field;
   const {field, fieldState} = useController({control, name: 'camelIds'});
@@ -63,7 +66,7 @@ const PlanEditor = ({control, children, ...header}: PlanEditorProps) => {
             label={t('races.round.distance')}
             inputMode="numeric"
           />
-          <Chips
+          <Presets
             label={t('races.round.presets')}
             choices={DISTANCE_PRESETS_M.map(value => ({
               value,

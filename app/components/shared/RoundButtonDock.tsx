@@ -20,16 +20,20 @@ const RoundButtonDock = ({
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[beside && styles.line, {paddingBottom: bottom}]}>
-      <RoundButton {...button} />
+      <View style={styles.seat}>
+        <RoundButton {...button} />
+      </View>
       <View style={beside ? styles.beside : styles.below}>{children}</View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row-reverse', alignItems: 'center'},
+  line: {flexDirection: 'row-reverse'},
+  seat: {justifyContent: 'flex-end'},
   beside: {
     flex: 1,
+    justifyContent: 'center',
     gap: space.xs,
     paddingStart: space.lg,
     paddingVertical: space.sm,

@@ -81,7 +81,7 @@ export default {
   settings: {
     title: 'Settings',
     slowInterval:
-      'At 10 s the battery lasts longest, but times and splits are less exact.',
+      'At 10 s, times and splits are less exact. Use 1 or 2 s for a race.',
     lower: 'Lower: {{setting}}',
     raise: 'Raise: {{setting}}',
     held: 'Device still has: {{value}}',

@@ -1,0 +1,86 @@
+import {expect, expectAccessible, test} from './support';
+
+test('a race is planned offline, and reaches the server as it was left', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  const sabha = await owner.addFittedCamel('Sabha');
+  const wadha = await owner.addCamel('Wadha');
+  await owner.addDevice();
+  const button = name => page.getByRole('button', {name, exact: true});
+  const camel = name => page.getByRole('checkbox', {name});
+  const distance = page.getByLabel('Distance in metres');
+
+  await phone.signIn();
+  await expect(page.getByText('Wadha')).toBeVisible();
+  await phone.openTab('Races');
+  await expect(page.getByText('No races yet')).toBeVisible();
+  await phone.goOffline();
+
+  await button('Add race').click();
+  await button('Add round').click();
+  await expect(page.getByRole('alert')).toHaveText('Race name is required');
+  await page.getByLabel('Race name').fill('Spring Cup');
+  await page.getByLabel('Track', {exact: true}).fill('Al Wathba');
+  await button(/^Date/).click();
+  await page.getByLabel('Choose the date').fill('2027-03-01');
+  await button('Add round').click();
+
+  await distance.fill('50');
+  await button('Save round').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter 100 or more');
+  await distance.fill(' ٤٠٠٠ ');
+  await button('Choose camels').click();
+  await camel('Sabha').click();
+  await camel('Wadha').click();
+  await button(/Not fitted/).click();
+  await expect(camel('Wadha')).toBeChecked();
+  await button('Back').click();
+  await expectAccessible(page);
+  await button('Save round').click();
+
+  for (const preset of [/^2\skm$/, /^8\skm$/]) {
+    await button('Add round').click();
+    await page.getByRole('radio', {name: preset}).click();
+    await button('Save round').click();
+  }
+  await button('Delete Round 2').click();
+  await button('Delete').click();
+  await button('Move Round 3 up').click();
+  await expect(button('Move Round 3 up')).toBeDisabled();
+  await expectAccessible(page);
+  await button('Save race').click();
+
+  await expect(page.getByText('Al Wathba · 1 Mar 2027')).toBeVisible();
+  await button(/^Round 1/).click();
+  await expect(button('Start round')).toBeDisabled();
+  await expect(
+    page.getByText('Starting a round needs a connection.'),
+  ).toBeVisible();
+
+  await phone.goOnline();
+  await expect(page.getByText('Not sent yet')).toHaveCount(0);
+  const [race] = await owner.api.races.list();
+  expect(race).toMatchObject({name: 'Spring Cup', date: '2027-03-01'});
+  expect(await owner.api.rounds.list({raceId: race.id})).toMatchObject([
+    {name: 'Round 3', distanceM: 8000, camelIds: []},
+    {name: 'Round 1', distanceM: 4000, camelIds: [sabha.camel.id, wadha.id]},
+  ]);
+
+  await test.step('an edit leaves alone what another phone changed', async () => {
+    await button('Edit race').click();
+    await owner.api.races.update(race.id, {track: 'Al Marmoom'});
+    await page.getByLabel('Race name').fill('Spring Final');
+    await button('Save race').click();
+    await expect
+      .poll(() => owner.api.races.get(race.id))
+      .toMatchObject({name: 'Spring Final', track: 'Al Marmoom'});
+  });
+
+  await button('Edit race').click();
+  await button('Delete race').click();
+  await button('Delete').click();
+  await expect(page.getByText('No races yet')).toBeVisible();
+  await expect.poll(() => owner.api.races.list()).toEqual([]);
+});
