@@ -8,7 +8,7 @@ import SpeedChart from '../runs/SpeedChart';
 import Card from '../shared/Card';
 import Notice from '../shared/Notice';
 import Txt from '../shared/Txt';
-import {compareRuns} from './comparison';
+import {compareRuns, curveUpTo} from './comparison';
 import SplitTable from './SplitTable';
 import type {Contender} from './useSlots';
 import VerdictCard from './VerdictCard';
@@ -25,6 +25,9 @@ const ComparedRuns = ({contenders}: ComparedRunsProps) => {
     contenders.map(({run}) => run),
     wanted,
   );
+  const sharedM = outcome
+    ? outcome.total.fromM + outcome.total.lengthM
+    : Infinity;
   const caveats = [
     basis !== wanted && t('compare.noRunningTime'),
     skipsFirst && t('compare.firstSkipped', {split: format.metres(SPLIT_M)}),
@@ -50,7 +53,7 @@ const ComparedRuns = ({contenders}: ComparedRunsProps) => {
             id: letter,
             name,
             color: laneColor(index),
-            curve: run.curve,
+            curve: curveUpTo(run.curve, sharedM),
           }))}
         />
       </Card>

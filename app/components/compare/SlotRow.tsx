@@ -24,16 +24,16 @@ const SlotRow = ({slot: {run, read, ...slot}, onRemove}: SlotRowProps) => {
       <LaneBadge lane={slot.index} label={slot.letter} />
       <View style={styles.words}>
         <Row wrap>
-          <Txt weight="bold" style={styles.name}>
+          <Txt weight="bold" numberOfLines={2} style={styles.name}>
             {slot.camelName}
           </Txt>
           {run && <RunPills run={run} />}
         </Row>
         {run ? (
-          <Txt variant="detail" color="muted">
+          <Txt variant="caption" color="muted">
             {format.facts(
               run.roundName,
-              format.date(run.startedAt),
+              `${format.date(run.startedAt)} ${format.time(run.startedAt)}`,
               format.roundDistance(run.roundDistanceM),
             )}
           </Txt>

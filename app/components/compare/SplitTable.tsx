@@ -47,7 +47,7 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
           role="cell"
           style={[styles.cell, behindS === 0 && styles.fastest]}>
           <Txt
-            variant="detail"
+            variant={stacked ? 'caption' : 'detail'}
             weight="bold"
             color={behindS === null ? 'muted' : 'ink'}
             maxFontSizeMultiplier={1.2}>

@@ -1,6 +1,6 @@
 import type {PastRun, TimeBasis} from '@midmar/core';
 import {greatest, sort, sum, transpose} from 'd3-array';
-import {stretchesOf, type Stretch} from '../runs/run';
+import {secondsBehind, stretchesOf, type Stretch} from '../runs/run';
 
 export const MIN_COMPARED_RUNS = 2;
 export const MAX_COMPARED_RUNS = 4;
@@ -39,10 +39,6 @@ export interface Comparison {
   /** The sum of the judged stretches. Null if there are none. */
   outcome: {total: ComparedStretch; verdict: Verdict} | null;
 }
-
-/** Differences are taken between the times as they are shown, so that the table adds up. */
-const secondsBehind = (timeS: number, leadS: number) =>
-  (Math.round(timeS * 10) - Math.round(leadS * 10)) / 10;
 
 /** An early or late Start changes only the first split, so the whole difference comes out of that one. */
 const fromBreak = (run: PastRun): Stretch[] | null => {
@@ -149,3 +145,7 @@ export const compareRuns = (runs: PastRun[], wanted: TimeBasis): Comparison => {
     outcome: outcomeOf(counted),
   };
 };
+
+/** A curve up to its first point at or beyond this distance, so that a long run does not squeeze the short ones. */
+export const curveUpTo = (curve: PastRun['curve'], distanceM: number) =>
+  curve.filter((_, index) => (curve[index - 1]?.[0] ?? 0) < distanceM);

@@ -18,9 +18,11 @@ interface CamelResultProps {
   round: Round;
   finisher: Finisher;
   rival: Finisher | undefined;
+  /** False for a deleted camel. */
+  inStable: boolean;
 }
 
-const CamelResult = ({round, finisher, rival}: CamelResultProps) => {
+const CamelResult = ({round, finisher, rival, inStable}: CamelResultProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const pair = rival ? [finisher, rival] : [finisher];
@@ -34,6 +36,15 @@ const CamelResult = ({round, finisher, rival}: CamelResultProps) => {
     <ScrollView contentContainerStyle={styles.result}>
       <ResultHeadline finisher={finisher} />
       <ResultNotices run={finisher} roundDistanceM={round.distanceM} />
+      {!hasData(finisher) && inStable && (
+        <Button
+          kind="outline"
+          title={t('results.openCamel')}
+          onPress={() =>
+            navigation.navigate('CamelDetail', {camelId: finisher.camelId})
+          }
+        />
+      )}
       {hasData(finisher) && (
         <>
           <RunFigures run={finisher} />

@@ -41,32 +41,34 @@ const ResultCard = ({race, round, finisher, ref}: ResultCardProps) => {
             {format.facts(race.track, format.date(race.date))}
           </Txt>
         </View>
-        <Row>
-          <View style={styles.camel}>
-            <Txt weight="bold" color="sandLight">
-              {format.facts(
-                place !== null &&
-                  fieldSize > 1 &&
-                  t('results.place', {place, field: fieldSize}),
-                format.roundDistance(round.distanceM),
+        <View>
+          <Txt weight="bold" color="sandLight">
+            {format.facts(
+              place !== null &&
+                fieldSize > 1 &&
+                t('results.place', {place, field: fieldSize}),
+              format.roundDistance(round.distanceM),
+            )}
+          </Txt>
+          <Txt variant="title" color="white" maxFontSizeMultiplier={1.15}>
+            {finisher.name}
+          </Txt>
+          <Row spread wrap>
+            <View>
+              {finished && (
+                <Txt variant="display" color="white" maxFontSizeMultiplier={1}>
+                  {format.raceTime(finisher.totalTimeS)}
+                </Txt>
               )}
-            </Txt>
-            <Txt variant="title" color="white" maxFontSizeMultiplier={1.15}>
-              {finisher.name}
-            </Txt>
-            {finished && (
-              <Txt variant="display" color="white" maxFontSizeMultiplier={1}>
-                {format.raceTime(finisher.totalTimeS)}
-              </Txt>
-            )}
-            {runningTimeS !== null && (
-              <Txt variant="detail" color="white">
-                {t('results.basis.running')} {format.raceTime(runningTimeS)}
-              </Txt>
-            )}
-          </View>
-          <TrailSketch path={finisher.path} />
-        </Row>
+              {runningTimeS !== null && (
+                <Txt variant="detail" color="white">
+                  {t('results.basis.running')} {format.raceTime(runningTimeS)}
+                </Txt>
+              )}
+            </View>
+            <TrailSketch path={finisher.path} />
+          </Row>
+        </View>
         <RunPills run={finisher} />
         <View style={styles.figures}>
           <RunFigures run={finisher} />
@@ -89,7 +91,6 @@ const ResultCard = ({race, round, finisher, ref}: ResultCardProps) => {
 
 const styles = StyleSheet.create({
   card: {gap: space.md, padding: space.lg},
-  camel: {flex: 1},
   figures: {
     padding: space.sm,
     borderRadius: radius.control,

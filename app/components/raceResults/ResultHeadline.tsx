@@ -11,6 +11,8 @@ interface ResultHeadlineProps {
   finisher: Finisher;
 }
 
+const SHORT_NAME = 14;
+
 /** Place and name, with the time from Start and the running time side by side. */
 const ResultHeadline = ({finisher}: ResultHeadlineProps) => {
   const {t} = useTranslation();
@@ -21,7 +23,10 @@ const ResultHeadline = ({finisher}: ResultHeadlineProps) => {
       <Row gap="md" style={styles.camel}>
         <LaneBadge lane={finisher.lane} label={finisher.badge} size={40} />
         <View style={styles.words}>
-          <Txt variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          <Txt
+            variant={finisher.name.length > SHORT_NAME ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.3}>
             {finisher.name}
           </Txt>
           {runningTimeS === null ? (

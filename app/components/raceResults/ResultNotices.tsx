@@ -3,7 +3,7 @@ import FlagOff from 'lucide-react-native/icons/flag-off';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {hasData} from '../runs/run';
+import {bestByOf, hasData} from '../runs/run';
 import Notice from '../shared/Notice';
 
 interface ResultNoticesProps {
@@ -15,7 +15,7 @@ interface ResultNoticesProps {
 const ResultNotices = ({run, roundDistanceM}: ResultNoticesProps) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const bestBy = run.newBest.length > 1 ? 'both' : run.newBest[0];
+  const bestBy = bestByOf(run);
   return (
     <>
       {bestBy && (

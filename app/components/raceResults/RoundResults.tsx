@@ -30,17 +30,15 @@ const RoundResults = ({round, field, shown, onShow}: RoundResultsProps) => {
   const navigation = useNavigation();
   const cramped = useIsCramped();
   const [orderShown, setOrderShown] = useState(false);
-  const takesNotes = useAppSelector(
+  const inStable = useAppSelector(
     state => selectCamel(state, shown.camelId)?.deleted === false,
   );
   const rival = rivalOf(field, shown);
-  // A camel with no trail leaves the map to its rival.
-  const {camelId, path, lane, badge, name} = shown.path
-    ? shown
-    : (rival ?? shown);
+  const {camelId, path, lane, badge, name} = shown;
+  const rivalPath = rival?.path ?? '';
   const trailMap = useMemo(
-    () => trailMapOf({camelId, path, lane, badge, name}),
-    [camelId, path, lane, badge, name],
+    () => trailMapOf({camelId, path, lane, badge, name}, rivalPath),
+    [camelId, path, lane, badge, name, rivalPath],
   );
   const {id: roundId, raceId} = round;
 
@@ -52,7 +50,7 @@ const RoundResults = ({round, field, shown, onShow}: RoundResultsProps) => {
   return (
     <MapWithSheet
       map={{...trailMap, accessibilityLabel: t('results.map', {name})}}
-      restingShare={0.75}
+      restingShare={cramped ? 0.92 : 0.75}
       footer={
         <Row>
           <Button
@@ -62,18 +60,13 @@ const RoundResults = ({round, field, shown, onShow}: RoundResultsProps) => {
             title={t('results.replay')}
             onPress={() => navigation.navigate('Replay', {raceId, roundId})}
           />
-          {takesNotes && (
+          {inStable && (
             <Button
               grow
               icon={cramped ? undefined : Star}
               title={t('results.addNote')}
-              label={t('results.addNoteFor', {name: shown.name})}
-              onPress={() =>
-                navigation.navigate('NoteForm', {
-                  camelId: shown.camelId,
-                  raceId,
-                })
-              }
+              label={t('results.addNoteFor', {name})}
+              onPress={() => navigation.navigate('NoteForm', {camelId, raceId})}
             />
           )}
         </Row>
@@ -99,7 +92,12 @@ const RoundResults = ({round, field, shown, onShow}: RoundResultsProps) => {
           contentContainerStyle={styles.order}
         />
       ) : (
-        <CamelResult round={round} finisher={shown} rival={rival} />
+        <CamelResult
+          round={round}
+          finisher={shown}
+          rival={rival}
+          inStable={inStable}
+        />
       )}
     </MapWithSheet>
   );

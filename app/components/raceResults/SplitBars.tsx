@@ -5,7 +5,6 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {palette, radius, space} from '../../assets/theme';
 import {bestSplitOf, stretchesOf, type Stretch} from '../runs/run';
 import {useStretchWords} from '../runs/useStretchWords';
-import Pill from '../shared/Pill';
 import Row from '../shared/Row';
 import SectionTitle from '../shared/SectionTitle';
 import Txt from '../shared/Txt';
@@ -14,15 +13,17 @@ interface SplitBarsProps {
   run: RunSummary;
 }
 
-const NAME_DP = 74;
-const TIME_DP = 58;
+const NAME_DP = 70;
+const TIME_DP = 50;
+/** Wider columns would leave a small phone no room for the bars. */
+const WIDEST_SCALE = 1.25;
 
 const speedOf = ({lengthM, timeS}: Stretch) => averageSpeedMs(lengthM, timeS);
 
 /** A bar's length is its speed, so that the shorter last stretch can stand beside the rest. */
 const SplitBars = ({run}: SplitBarsProps) => {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const scale = Math.min(useWindowDimensions().fontScale, WIDEST_SCALE);
   const {nameOf, timeOf} = useStretchWords();
   const stretches = stretchesOf(run);
   const best = bestSplitOf(stretches);
@@ -47,26 +48,29 @@ const SplitBars = ({run}: SplitBarsProps) => {
             <Txt
               variant="detail"
               color="muted"
-              style={{minWidth: NAME_DP * fontScale}}>
+              style={{minWidth: NAME_DP * scale}}>
               {nameOf(stretch)}
             </Txt>
-            <View style={styles.lane}>
-              <View style={styles.track}>
-                <View
-                  style={[
-                    styles.bar,
-                    stretch.estimated && styles.estimated,
-                    {width: `${(100 * speedOf(stretch)) / fullSpeedMs}%`},
-                  ]}
-                />
+            <View style={styles.track}>
+              <View
+                style={[
+                  styles.bar,
+                  stretch.estimated && styles.estimated,
+                  {width: `${(100 * speedOf(stretch)) / fullSpeedMs}%`},
+                ]}>
+                {stretch === best && (
+                  <Txt
+                    variant="caption"
+                    weight="semiBold"
+                    color="white"
+                    centered
+                    numberOfLines={1}>
+                    {t('results.splits.best')}
+                  </Txt>
+                )}
               </View>
-              {stretch === best && (
-                <View style={styles.best}>
-                  <Pill tone="good" text={t('results.splits.best')} />
-                </View>
-              )}
             </View>
-            <View style={[styles.time, {minWidth: TIME_DP * fontScale}]}>
+            <View style={[styles.time, {minWidth: TIME_DP * scale}]}>
               <Txt
                 variant="detail"
                 weight="bold"
@@ -83,11 +87,13 @@ const SplitBars = ({run}: SplitBarsProps) => {
 
 const styles = StyleSheet.create({
   split: {paddingVertical: space.xs},
-  lane: {flex: 1, justifyContent: 'center'},
-  track: {borderRadius: radius.round, backgroundColor: palette.well},
-  bar: {height: 8, borderRadius: radius.round, backgroundColor: palette.teal},
+  track: {flex: 1, borderRadius: radius.round, backgroundColor: palette.well},
+  bar: {
+    minHeight: 8,
+    borderRadius: radius.round,
+    backgroundColor: palette.teal,
+  },
   estimated: {backgroundColor: palette.outline},
-  best: {position: 'absolute', end: 0},
   time: {alignItems: 'flex-end'},
 });
 

@@ -7,8 +7,8 @@ interface TrailSketchProps {
   path: string;
 }
 
-const SIZE_DP = 96;
-const TRAIL_DP = 82;
+const SIZE_DP = 84;
+const TRAIL_DP = 70;
 
 /** The shape of a run with no map under it, and a gold dot where it ended. */
 const TrailSketch = ({path}: TrailSketchProps) => {

@@ -2,6 +2,7 @@ import {decodePath, type Round, type RoundStat} from '@midmar/core';
 import {laneColor} from '../../assets/theme';
 import type {MapViewProps} from '../../services/map';
 import {cameraAround} from '../../utils/camera';
+import {secondsBehind} from '../runs/run';
 
 /** A camel's result, with how it is shown. */
 export interface Finisher extends RoundStat {
@@ -25,23 +26,22 @@ export const finishersOf = (
     lane: round.camelIds.indexOf(stat.camelId),
     badge: String(stat.place ?? '–'),
     behindS:
-      stat.finished && index > 0 ? stat.totalTimeS - winner.totalTimeS : null,
+      stat.finished && index > 0
+        ? secondsBehind(stat.totalTimeS, winner.totalTimeS)
+        : null,
   }));
 
 /** The best placed of the others, to hold a run against. */
 export const rivalOf = (field: Finisher[], shown: Finisher) =>
   field.find(other => other !== shown && other.curve.length > 0);
 
-export const trailMapOf = ({
-  camelId: id,
-  path,
-  lane,
-  badge,
-  name,
-}: Pick<Finisher, 'camelId' | 'path' | 'lane' | 'badge' | 'name'>): Pick<
-  MapViewProps,
-  'lines' | 'markers' | 'camera'
-> => {
+type Trail = Pick<Finisher, 'camelId' | 'path' | 'lane' | 'badge' | 'name'>;
+
+/** For a camel with no trail, the map shows the bare track where its rival ran. */
+export const trailMapOf = (
+  {camelId: id, path, lane, badge, name}: Trail,
+  rivalPath: string,
+): Pick<MapViewProps, 'lines' | 'markers' | 'camera'> => {
   const points = decodePath(path);
   const color = laneColor(lane);
   return {
@@ -54,6 +54,6 @@ export const trailMapOf = ({
       label: badge,
       accessibilityLabel: name,
     })),
-    camera: cameraAround(points),
+    camera: cameraAround(path ? points : decodePath(rivalPath)),
   };
 };

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Pill from '../shared/Pill';
 import Row from '../shared/Row';
-import {hasData} from './run';
+import {bestByOf, hasData} from './run';
 
 interface RunPillsProps {
   run: RoundStat;
@@ -13,13 +13,15 @@ interface RunPillsProps {
 /** What sets a result apart, if anything does. */
 const RunPills = ({run}: RunPillsProps) => {
   const {t} = useTranslation();
-  const isBest = run.newBest.length > 0;
-  if (run.finished && !isBest && run.marks.length === 0) {
+  const bestBy = bestByOf(run);
+  if (run.finished && !bestBy && run.marks.length === 0) {
     return null;
   }
   return (
     <Row wrap gap="xs" style={styles.pills}>
-      {isBest && <Pill tone="good" icon={Trophy} text={t('results.newBest')} />}
+      {bestBy && (
+        <Pill tone="good" icon={Trophy} text={t(`results.newBest.${bestBy}`)} />
+      )}
       {!run.finished && hasData(run) && (
         <Pill tone="danger" text={t('results.unfinished')} />
       )}

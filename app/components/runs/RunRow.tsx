@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   content: {flex: 1, gap: 2},
   top: {alignItems: 'flex-start'},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
-  time: {alignItems: 'flex-end'},
+  time: {alignItems: 'flex-end', marginStart: 'auto'},
 });
 
 export default RunRow;

@@ -1,4 +1,4 @@
-import {SPLIT_M, type RunSummary} from '@midmar/core';
+import {SPLIT_M, type RoundStat, type RunSummary} from '@midmar/core';
 import {least} from 'd3-array';
 
 /** A 500 m split, or the shorter one that ends a run. */
@@ -10,8 +10,16 @@ export interface Stretch {
   estimated: boolean;
 }
 
+/** By which time the run was a new best, if it was one. */
+export const bestByOf = ({newBest}: RoundStat) =>
+  newBest.length > 1 ? 'both' : newBest[0];
+
 export const hasData = (run: RunSummary): boolean =>
   !run.marks.includes('no_data');
+
+/** Taken between the times as they are shown, in tenths, so that the figures on screen add up. */
+export const secondsBehind = (timeS: number, leadS: number): number =>
+  (Math.round(timeS * 10) - Math.round(leadS * 10)) / 10;
 
 export const stretchesOf = (run: RunSummary): Stretch[] => {
   const {splits, gapSplits, lastStretch, marks} = run;

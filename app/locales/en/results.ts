@@ -18,7 +18,11 @@ export default {
   averageOf: 'avg {{speed}}',
   topSpeed: 'Top speed',
   topSpeedOf: 'Top speed {{speed}}',
-  newBest: 'New best',
+  newBest: {
+    running: 'New best running time',
+    elapsed: 'New best from Start',
+    both: 'New best',
+  },
   bestBy: {
     running: 'New best at {{distance}} by running time',
     elapsed: 'New best at {{distance}} by total time',
@@ -34,7 +38,7 @@ export default {
   markWhy: {
     no_data:
       'No position arrived during the round. If the tracker sends the run later, you can save it from the camel’s page.',
-    gap: 'Part of the run was not recorded. Times marked ≈ are estimates, and the result does not count as a best.',
+    gap: 'Times marked ≈ are estimates, and the result does not count as a best.',
     no_fix_at_start:
       'The first position came well after Start, so the time may be too long. The result does not count as a best.',
   },
@@ -57,6 +61,7 @@ export default {
   map: 'Trail of {{name}}',
   addNote: 'Add note',
   addNoteFor: 'Add note or rating for {{name}}',
+  openCamel: 'Open the camel’s page',
   replay: 'Replay',
   draft: {
     title: 'No results yet',
