@@ -1,9 +1,4 @@
-import {NavigationContainer} from '@react-navigation/native';
-import {render, screen} from '@testing-library/react-native';
-import {Provider} from 'react-redux';
-import Localised from '../../components/root/Localised';
-import {ServicesContext} from '../../context/ServicesContext';
-import {Stack} from '../../navigation/routes';
+import {screen} from '@testing-library/react-native';
 import LiveRaceScreen from '../../screens/LiveRaceScreen';
 import ReplayScreen from '../../screens/ReplayScreen';
 import {
@@ -11,32 +6,11 @@ import {
   elapse,
   fixAt,
   holdReplies,
-  settle,
   signedInPhone,
 } from '../support';
+import {openRoundScreen} from '../support/roundScreen';
 
 jest.useFakeTimers();
-
-const open = async (component, {phone, round}) => {
-  render(
-    <ServicesContext value={phone.services}>
-      <Provider store={phone.store}>
-        <Localised>
-          <NavigationContainer>
-            <Stack.Navigator screenOptions={{headerShown: false}}>
-              <Stack.Screen
-                name="Round"
-                component={component}
-                initialParams={{raceId: round.raceId, roundId: round.id}}
-              />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </Localised>
-      </Provider>
-    </ServicesContext>,
-  );
-  await settle();
-};
 
 const watchingAFix = async () => {
   const day = await signedInPhone(addRaceDay);
@@ -45,7 +19,7 @@ const watchingAFix = async () => {
   day.owner.track(day.camel.id, [fixAt(heardAt, 0)]);
   // So that the polls fall at 9.7 s and 11.7 s.
   await elapse(1700);
-  await open(LiveRaceScreen, day);
+  await openRoundScreen(LiveRaceScreen, day);
   const silentFor = async seconds => {
     while (Date.now() < heardAt + seconds * 1000) {
       await elapse(100);
@@ -77,7 +51,7 @@ test('a poll that hangs shows the phone as offline, and no tracker as lost', asy
 
 test('a draft round says that it has not started, and goes live when it does', async () => {
   const day = await signedInPhone(addRaceDay);
-  await open(LiveRaceScreen, day);
+  await openRoundScreen(LiveRaceScreen, day);
   expect(screen.getByText('Not started yet')).toBeVisible();
 
   await day.owner.api.rounds.start(day.round.id);
@@ -91,7 +65,7 @@ test('a round with no points has a sentence in place of a replay', async () => {
   await day.owner.api.rounds.start(day.round.id);
   await day.owner.api.rounds.end(day.round.id);
 
-  await open(ReplayScreen, day);
+  await openRoundScreen(ReplayScreen, day);
 
   expect(
     screen.getByText('No tracker reported any movement in this round.'),

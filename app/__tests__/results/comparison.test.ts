@@ -1,4 +1,4 @@
-import {compareRuns} from '../../components/compare/comparison';
+import {compareRuns, curveUpTo} from '../../components/compare/comparison';
 import {runOf} from './runs';
 
 const behind = ({stretches}) =>
@@ -122,4 +122,10 @@ it('names no winner where nothing can be judged', () => {
   const sprint = runOf([], {lastStretch: {distanceM: 300, timeS: 30}});
   expect(compareRuns([sprint, runOf([50, 45])], 'running').outcome).toBeNull();
   expect(compareRuns([runOf([50]), runOf([51])], 'elapsed').outcome).toBeNull();
+});
+
+it('draws a longer run just far enough to span the shared distance', () => {
+  const curve = [400, 800, 1200, 1600].map(distanceM => [distanceM, 10]);
+  expect(curveUpTo(curve, 1000)).toEqual(curve.slice(0, 3));
+  expect(curveUpTo(curve, 800)).toEqual(curve.slice(0, 2));
 });
