@@ -34,7 +34,7 @@ it('erases one owner’s fixes and points, and no one else’s', async () => {
   ]);
   await leaving.report({fixes: gallop(leaving.t0, {forS: 30})});
   await staying.report({fixes: gallop(staying.t0, {forS: 20})});
-  await eraseFixesOf(database.manager, leaving.user.id);
+  await database.transaction(manager => eraseFixesOf(manager, leaving.user.id));
   await database.query('DELETE FROM users WHERE id = $1', [leaving.user.id]);
   expect(
     await Promise.all(['fixes', 'round_points', 'fix_sources'].map(countOf)),
