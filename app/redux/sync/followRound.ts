@@ -1,4 +1,9 @@
-import {unpackFeed, type PackedFeed} from '@midmar/core';
+import {
+  FEED_GAP_MS,
+  FEED_POLL_MS,
+  unpackFeed,
+  type PackedFeed,
+} from '@midmar/core';
 import {failureOf} from '../../models/failure';
 import {
   feedFailed,
@@ -12,10 +17,6 @@ import {ignore} from './background';
 import {isGone} from './listing';
 import {loadRound} from './loadRaces';
 import type {Follower, UserScope} from './userScope';
-
-const POLL_MS = 2000;
-/** 35 trackers nudge far more often than a screen is worth redrawing. */
-const MIN_GAP_MS = 250;
 
 /** Lanes must be read from the round as it started, and a finish brings its results along. */
 const roundAsIn = async (
@@ -81,11 +82,11 @@ const startPolling = (scope: UserScope, roundId: string): Follower => {
     isAsking = isResting = true;
     timers.forEach(clearTimeout);
     timers = [
-      setTimeout(nudge, POLL_MS),
+      setTimeout(nudge, FEED_POLL_MS),
       setTimeout(() => {
         isResting = false;
         askIfDue();
-      }, MIN_GAP_MS),
+      }, FEED_GAP_MS),
     ];
     void ask()
       .catch(fail)

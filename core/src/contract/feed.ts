@@ -3,6 +3,10 @@ import {counter, flag, id, instant} from '../input/fields.ts';
 import {statusSchema} from './races.ts';
 
 export const MAX_POINTS_PER_REPLY = 5000;
+/** A phone on a live round asks this often, nudged or not. */
+export const FEED_POLL_MS = 2000;
+/** 35 trackers report far more often than a screen is worth redrawing. */
+export const FEED_GAP_MS = 250;
 
 export const positionPointSchema = z.object({
   roundId: id,
