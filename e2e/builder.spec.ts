@@ -84,3 +84,42 @@ test('a race is planned offline, and reaches the server as it was left', async (
   await expect(page.getByText('No races yet')).toBeVisible();
   await expect.poll(() => owner.api.races.list()).toEqual([]);
 });
+
+test.describe('in Arabic, just after midnight', () => {
+  test.use({language: 'ar'});
+  const DAY_MS = 86_400_000;
+  const DUBAI_AHEAD_MS = 4 * 3_600_000;
+
+  test('a new race is dated by the phone’s day, above pages of older ones', async ({
+    server,
+    owner,
+    phone,
+    page,
+  }) => {
+    for (let year = 1961; year <= 2020; year++) {
+      await owner.addRace({name: `كأس ${year}`, date: `${year}-01-01`});
+    }
+    const day = Math.ceil(server.now() / DAY_MS + 1) * DAY_MS;
+    await server.skip(day - DUBAI_AHEAD_MS + 60_000 - server.now());
+
+    await phone.signIn();
+    await phone.openTab('السباقات');
+    await page.getByRole('button', {name: 'إضافة سباق'}).click();
+    await page.getByLabel('اسم السباق').fill('سباق الفجر');
+    await page.getByRole('button', {name: 'حفظ السباق'}).click();
+    await expect
+      .poll(() => owner.api.races.list({limit: 1}))
+      .toMatchObject([{date: new Date(day).toISOString().slice(0, 10)}]);
+
+    await page.getByRole('button', {name: 'رجوع'}).click();
+    const newest = page.getByRole('button', {name: 'سباق الفجر'});
+    await expect(newest).toContainText(
+      `سباق الفجر${new Date(day).getUTCDate()} `,
+    );
+    await newest.hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 10_000);
+      expect(await page.getByText('كأس 1961').count()).toBe(1);
+    }).toPass({intervals: [200]});
+  });
+});

@@ -49,10 +49,6 @@ const DeviceSwapSheet = ({
   }
   return (
     <Sheet title={t('devices.swap.title', {name})} onClose={onClose}>
-      <DeviceChoices
-        camelId={camelId}
-        onChoose={device => swap.run(device.id, camelId)}
-      />
       {wornId && (
         <Button
           kind="outline"
@@ -61,6 +57,10 @@ const DeviceSwapSheet = ({
           onPress={() => swap.run(wornId, null)}
         />
       )}
+      <DeviceChoices
+        camelId={camelId}
+        onChoose={device => swap.run(device.id, camelId)}
+      />
       <Button
         kind="quiet"
         icon={Plus}

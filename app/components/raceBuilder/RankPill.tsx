@@ -13,7 +13,7 @@ const RankPill = ({rank}: RankPillProps) => {
   return (
     rank && (
       <Pill
-        tone="warning"
+        tone={rank.place === 1 ? 'warning' : 'neutral'}
         icon={rank.place === 1 ? Trophy : undefined}
         text={t('races.lineUp.rank', {
           place: rank.place,

@@ -19,7 +19,7 @@ export default {
     edit: 'Edit race',
     noRounds: 'No rounds yet',
     noRoundsBody: 'A round has a name, a distance and the camels that run it.',
-    watch: 'Watch live',
+    watch: 'Watch it live',
     isLive: 'This round is running now.',
     results: 'Results',
     allFinished: 'Every round has finished.',
