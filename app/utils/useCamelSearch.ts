@@ -7,7 +7,7 @@ import {
   type Sex,
 } from '@midmar/core';
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useMemo, useState} from 'react';
+import {useMemo, useReducer} from 'react';
 import {useThisYear} from './useCamelWords';
 
 interface Wanted {
@@ -28,7 +28,10 @@ const searchTextOf = weakMapMemoize((camel: Camel) =>
 /** Narrows camels by name, microchip or registration number, age class and sex, and keeps their order. */
 export const useCamelSearch = (camels: readonly Camel[]) => {
   const thisYear = useThisYear();
-  const [wanted, setWanted] = useState(ANY_CAMEL);
+  const [wanted, narrow] = useReducer(
+    (before: Wanted, change: Partial<Wanted>) => ({...before, ...change}),
+    ANY_CAMEL,
+  );
 
   // Folded ahead of the first keystroke, which then only compares.
   const entries = useMemo(
@@ -42,11 +45,11 @@ export const useCamelSearch = (camels: readonly Camel[]) => {
   );
 
   const matches = useMemo(() => {
-    const query = foldForSearch(wanted.query);
+    const folded = foldForSearch(wanted.query);
     return entries
       .filter(
         ({camel, text, ageClass}) =>
-          text.includes(query) &&
+          text.includes(folded) &&
           ageClass === (wanted.ageClass ?? ageClass) &&
           camel.sex === (wanted.sex ?? camel.sex),
       )
@@ -60,17 +63,14 @@ export const useCamelSearch = (camels: readonly Camel[]) => {
     );
   }, [entries, wanted.ageClass]);
 
-  const narrow = (change: Partial<Wanted>) =>
-    setWanted(before => ({...before, ...change}));
-
+  const {query, ...chosen} = wanted;
   return {
-    ...wanted,
+    query,
     matches,
-    /** The classes that are worth offering as filters. */
-    ageClasses,
-    narrow,
+    /** The props of `CamelFilters`. */
+    filters: {...chosen, ageClasses, onChange: narrow},
     setQuery: (query: string) => narrow({query}),
-    clear: () => setWanted(ANY_CAMEL),
+    clear: () => narrow(ANY_CAMEL),
   };
 };
 

@@ -9,10 +9,17 @@ interface PaceFiguresProps extends Pick<
   'lastKmSpeedMs' | 'lastRunAt'
 > {
   latest: TimedRun | undefined;
+  /** Given if `lastRunAt` is of this distance alone. */
+  distanceM?: number;
 }
 
 /** How a camel has been going lately. */
-const PaceFigures = ({latest, lastKmSpeedMs, lastRunAt}: PaceFiguresProps) => {
+const PaceFigures = ({
+  latest,
+  lastKmSpeedMs,
+  lastRunAt,
+  distanceM,
+}: PaceFiguresProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useServerNow(60_000);
@@ -28,7 +35,9 @@ const PaceFigures = ({latest, lastKmSpeedMs, lastRunAt}: PaceFiguresProps) => {
           value: lastKmSpeedMs ? format.speed(lastKmSpeedMs) : null,
         },
         {
-          label: t('camels.detail.lastRun'),
+          label: distanceM
+            ? t('form.lastAt', {distance: format.roundDistance(distanceM)})
+            : t('camels.detail.lastRun'),
           value: format.daysSince(lastRunAt, now),
         },
       ]}

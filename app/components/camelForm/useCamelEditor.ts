@@ -8,7 +8,7 @@ import {useState} from 'react';
 import {createCamel, updateCamel} from '../../redux/actions/camels';
 import {useAppDispatch} from '../../redux/hooks';
 import {changedFrom} from '../../redux/sync/editInput';
-import {fieldErrorOf, useSchemaForm} from '../../utils/useSchemaForm';
+import {useSchemaForm} from '../../utils/useSchemaForm';
 import {useServerNow} from '../../utils/useServerNow';
 import {usePhotoChoice} from './usePhotoChoice';
 
@@ -21,6 +21,19 @@ const typedOf = (camel: Camel | undefined) => ({
   microchipNo: camel?.microchipNo ?? '',
   ownerLabel: camel?.ownerLabel ?? '',
 });
+
+const profileSchemaAt = (now: number) =>
+  camelProfileSchema.superRefine(({birthYear}, context) => {
+    const maximum = birthYearProblem(birthYear, now)?.limit;
+    if (maximum) {
+      context.addIssue({
+        code: 'too_big',
+        origin: 'number',
+        maximum,
+        path: ['birthYear'],
+      });
+    }
+  });
 
 /** Sends only what the user changed, so that another phone's edit of another field survives. */
 export const useCamelEditor = (
@@ -36,14 +49,9 @@ export const useCamelEditor = (
   );
 
   const {form, submit} = useSchemaForm(
-    camelProfileSchema,
+    profileSchemaAt(now),
     typedOf(camel),
-    async (profile): Promise<void> => {
-      const problem = birthYearProblem(profile.birthYear, now);
-      if (problem) {
-        form.setError('birthYear', fieldErrorOf(problem), {shouldFocus: true});
-        return;
-      }
+    async profile => {
       const id = await dispatch(
         saved
           ? updateCamel(saved.id, changedFrom(saved, profile))

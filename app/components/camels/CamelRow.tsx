@@ -29,7 +29,7 @@ const CamelRow = ({camel}: CamelRowProps) => {
       <CamelThumbnail camel={camel} size={68} />
       <View style={styles.words}>
         <Row>
-          <Txt variant="heading" numberOfLines={2} style={styles.words}>
+          <Txt variant="heading" style={styles.words}>
             {name}
           </Txt>
           {latestRating !== null && (

@@ -1,5 +1,5 @@
 import type {Camel} from '@midmar/core';
-import {useEffect, useRef} from 'react';
+import {useDeferredValue, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
@@ -21,6 +21,18 @@ interface SearchableCamelsProps extends Omit<FlatListProps<Camel>, 'data'> {
 /** By position, so that a keystroke refills the rows instead of building new ones. */
 const slotOf = (_: Camel, index: number) => String(index);
 
+const ROWS_IN_VIEW = 6;
+
+/** The rows in view change first, and those below them a moment later. */
+const useTopFirst = (camels: Camel[]) => {
+  const earlier = useDeferredValue(camels);
+  return earlier === camels
+    ? camels
+    : camels
+        .slice(0, ROWS_IN_VIEW)
+        .concat(earlier.slice(ROWS_IN_VIEW, camels.length));
+};
+
 /** The camels that match, under a search field and filters that stay in view. */
 const SearchableCamels = ({
   search,
@@ -29,11 +41,11 @@ const SearchableCamels = ({
 }: SearchableCamelsProps) => {
   const {t} = useTranslation();
   const scroller = useRef<FlatList<Camel>>(null);
-  const {query, ageClass, sex} = search;
+  const {query, filters} = search;
 
   useEffect(() => {
     scroller.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query, ageClass, sex]);
+  }, [query, filters.ageClass, filters.sex]);
 
   return (
     <>
@@ -43,14 +55,15 @@ const SearchableCamels = ({
           value={query}
           onChange={search.setQuery}
         />
-        <CamelFilters search={search} withSex={withSex} />
+        <CamelFilters {...filters} withSex={withSex} />
       </View>
       <ListBody
         ref={scroller}
-        data={search.matches}
+        data={useTopFirst(search.matches)}
         keyExtractor={slotOf}
         // Each keystroke may refill every row that is drawn.
         windowSize={3}
+        initialNumToRender={ROWS_IN_VIEW}
         contentContainerStyle={styles.rows}
         {...list}
       />

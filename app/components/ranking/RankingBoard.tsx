@@ -64,7 +64,7 @@ const RankingBoard = ({
               value={distanceM}
               onChange={afresh(onDistance)}
             />
-            <CamelFilters search={search} withSex />
+            <CamelFilters {...search.filters} withSex />
             <BasisSwitch value={basis} onChange={afresh(setChosenBasis)} />
           </View>
         }

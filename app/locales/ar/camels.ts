@@ -51,7 +51,7 @@ export default {
     changeDevice: 'تغيير الجهاز',
     fitDevice: 'تركيب جهاز',
     show: 'عرض',
-    sections: {overview: 'الملف', races: 'المشاركات', notes: 'الملاحظات'},
+    sections: {overview: 'الملف', races: 'مشاركات', notes: 'ملاحظات'},
     registrationNo: 'التسجيل {{value}}',
     microchipNo: 'الشريحة {{value}}',
     ownerLabel: 'المالك: {{value}}',

@@ -8,6 +8,7 @@ export default {
   fallback:
     'No run at this distance shows the camel’s own break, so these times count from Start.',
   latest: 'Latest',
+  lastAt: 'Last {{distance}} run',
   lastKm: 'Last km',
   runs_one: '{{count}} run',
   runs_other: '{{count}} runs',
