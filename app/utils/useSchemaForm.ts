@@ -11,7 +11,7 @@ import type {ZodType} from 'zod';
 import {useAction} from './useAction';
 
 /** A problem as the form holds it: untranslated, so that it follows a change of language. */
-export const fieldErrorOf = ({problem, limit}: FieldProblem): FieldError => ({
+const fieldErrorOf = ({problem, limit}: FieldProblem): FieldError => ({
   type: problem,
   message: String(limit ?? ''),
 });
