@@ -7,23 +7,27 @@ const FOLLOW_MS = 12_000;
 const MOST_FIXES = 30;
 const GRID_MS = 100;
 
-/** Ground gained on a walk, `afterS` from the break, for each m/s that the break adds. */
-type Getaway = (afterS: number) => number;
+/** A camel gathers speed evenly over `timeS`, or eases off with that time constant. */
+interface Getaway {
+  eases: boolean;
+  timeS: number;
+}
 
-const evenlyOver =
-  (rampS: number): Getaway =>
-  afterS =>
-    afterS < rampS ? afterS ** 2 / (2 * rampS) : afterS - rampS / 2;
-
-const easingOff =
-  (lagS: number): Getaway =>
-  afterS =>
-    afterS + lagS * Math.expm1(-afterS / lagS);
-
-const GETAWAYS = [
-  ...[0, 0.5, 1, 2, 3, 4, 5, 6, 7, 8, 10, 12].map(evenlyOver),
-  ...[1, 1.5, 2, 2.5, 3, 4, 5].map(easingOff),
+const GETAWAYS: Getaway[] = [
+  ...[0, 0.5, 1, 2, 3, 4, 5, 6, 7, 8, 10, 12].map(timeS => ({
+    eases: false,
+    timeS,
+  })),
+  ...[1, 1.5, 2, 2.5, 3, 4, 5].map(timeS => ({eases: true, timeS})),
 ];
+
+/** Ground gained on a walk, `afterS` from the break, for each m/s that the break adds. */
+const gainedBy = ({eases, timeS}: Getaway, afterS: number) => {
+  if (eases) {
+    return afterS + timeS * Math.expm1(-afterS / timeS);
+  }
+  return afterS < timeS ? (afterS * afterS) / (2 * timeS) : afterS - timeS / 2;
+};
 
 /** Times count from the start of the first fast step. */
 interface Step {
@@ -40,12 +44,14 @@ const speedOver = (steps: readonly Step[]) =>
  * The squared error that is left at the best-fitting speed. It compares steps,
  * since GPS error wanders, and short steps count most, since they show the break.
  */
-const misfitOf = (steps: readonly Step[], brokeS: number, gained: Getaway) => {
-  let [seen, shared, modelled] = [0, 0, 0];
-  let lastM = gained(Math.max(0, (steps[0]?.fromS ?? 0) - brokeS));
+const misfitOf = (steps: readonly Step[], brokeS: number, getaway: Getaway) => {
+  let seen = 0;
+  let shared = 0;
+  let modelled = 0;
+  let lastM = gainedBy(getaway, Math.max(0, (steps[0]?.fromS ?? 0) - brokeS));
   for (const {toS, lengthM} of steps) {
     const weight = 1 / (1 + Math.abs(lengthM) / 7);
-    const modelM = toS > brokeS ? gained(toS - brokeS) - lastM : 0;
+    const modelM = toS > brokeS ? gainedBy(getaway, toS - brokeS) - lastM : 0;
     lastM += modelM;
     seen += weight * lengthM * lengthM;
     shared += weight * lengthM * modelM;
@@ -68,9 +74,10 @@ const stepsAround = (before: Fix[], pivot: Fix, after: Fix[]): Step[] => {
   }));
   const earlyMs = speedOver(steps.slice(0, Math.floor(before.length / 2)));
   const walkMs = earlyMs >= MIN_SPEED_MS ? earlyMs : 0;
-  return steps.map(step => ({
-    ...step,
-    lengthM: step.lengthM - walkMs * (step.toS - step.fromS),
+  return steps.map(({fromS, toS, lengthM}) => ({
+    fromS,
+    toS,
+    lengthM: lengthM - walkMs * (toS - fromS),
   }));
 };
 

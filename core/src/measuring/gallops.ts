@@ -2,7 +2,7 @@ import {breakTimeOf} from './breakTime.ts';
 import {type Fix, metresBetween, pairsOf, speedBetween} from './fix.ts';
 import {reportsStanding} from './jitter.ts';
 import {GAP_MS} from './plausibility.ts';
-import {traceRun} from './trace.ts';
+import {plausibleOf} from './trace.ts';
 
 /** Well above a walk, and below the slowest training trot. */
 const RUNNING_SPEED_MS = 3.5;
@@ -44,10 +44,7 @@ const fastSpellsOf = (fixes: readonly Fix[]) => {
 };
 
 export const gallopsOf = (fixes: readonly Fix[]): Gallop[] => {
-  const {plausible} = traceRun(fixes, {
-    startedAt: -Infinity,
-    distanceM: Infinity,
-  });
+  const plausible = plausibleOf(fixes);
   return fastSpellsOf(plausible).flatMap(({first, last, endedAt}) => {
     const spell = plausible.slice(first, last + 1);
     const [start, next] = spell as [Fix, Fix];

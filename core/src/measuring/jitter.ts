@@ -34,16 +34,16 @@ const beginsScatter = ({counted, countedBefore, stoodAtM}: Footing, fix: Fix) =>
   counted.distanceM - stoodAtM <= MAX_STRAY_M &&
   doublesBack(countedBefore, counted, fix);
 
-/** Why a plausible fix, reached at `stepSpeedMs`, adds no distance. Null if it does. */
+/** Why a plausible fix, reached at `stepSpeedMs` and `movedM` from the trail's end, adds no distance. Null if it does. */
 export const jitterOf = (
   footing: Footing,
   fix: Fix,
   stepSpeedMs: number,
+  movedM: number,
 ): Jitter | null => {
   if (stepSpeedMs < MIN_SPEED_MS) {
     return 'standing';
   }
-  const movedM = metresBetween(footing.counted, fix);
   if (movedM > MAX_STRAY_M) {
     return null;
   }

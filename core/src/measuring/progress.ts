@@ -1,4 +1,10 @@
-import {between, type Fix, metresBetween, speedBetween} from './fix.ts';
+import {
+  between,
+  type Fix,
+  metresBetween,
+  secondsBetween,
+  speedBetween,
+} from './fix.ts';
 import {type Footing, type Jitter, jitterOf} from './jitter.ts';
 import {type Approach, originOf} from './origin.ts';
 import type {MeasuredRound} from './round.ts';
@@ -57,8 +63,13 @@ const step = (
   round: MeasuredRound,
 ): Move => {
   const {counted} = progress;
-  const stepSpeedMs = speedBetween(previous, fix);
-  const jitter = jitterOf(progress, fix, stepSpeedMs);
+  const movedM = metresBetween(counted, fix);
+  // At a gallop every fix is counted, and one haversine serves for both.
+  const stepSpeedMs =
+    previous.lat === counted.lat && previous.lng === counted.lng
+      ? movedM / secondsBetween(previous.t, fix.t)
+      : speedBetween(previous, fix);
+  const jitter = jitterOf(progress, fix, stepSpeedMs, movedM);
   if (jitter) {
     return {
       progress: {
@@ -79,7 +90,7 @@ const step = (
       lat: fix.lat,
       lng: fix.lng,
       speedMs: stepSpeedMs,
-      distanceM: counted.distanceM + metresBetween(counted, fix),
+      distanceM: counted.distanceM + movedM,
       trailIndex: counted.trailIndex + 1,
     },
     round,
@@ -119,7 +130,7 @@ export const moveTo = (
   if (fix.t < round.startedAt) {
     const speedMs = previous ? speedBetween(previous, fix) : null;
     return {
-      progress: {...progress, approach: {fix, speedMs}},
+      progress: {...NO_PROGRESS, approach: {fix, speedMs}},
       points: [],
       dropped: 'before_start',
     };

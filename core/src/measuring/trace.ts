@@ -109,6 +109,27 @@ const judge = (trace: Trace, fix: Fix, round: MeasuredRound) => {
   }
 };
 
+const judgeAll = (
+  fixes: readonly Fix[],
+  round: MeasuredRound,
+  from: Measure,
+) => {
+  const trace: Trace = {
+    measure: {...from},
+    points: [],
+    plausible: [],
+    dropped: [],
+  };
+  for (const fix of inTimeOrder(fixes)) {
+    if (trace.measure.progress.stoppedBy && !trace.measure.beforeDoubt) {
+      break;
+    }
+    judge(trace, fix, round);
+    trace.measure.judgedUntil = fix.t;
+  }
+  return trace;
+};
+
 /**
  * The one measuring logic. Each fix is, in time order, screened for plausibility,
  * placed against Start, tested for jitter, and counted up to the finish or End.
@@ -119,18 +140,12 @@ export const traceRun = (
   from: Measure = NO_MEASURE,
 ): Trace => {
   const span = measuredSpanOf(round);
-  const trace: Trace = {
-    measure: {...from},
-    points: [],
-    plausible: [],
-    dropped: [],
-  };
-  for (const fix of inTimeOrder(fixes.filter(({t}) => isWithin(span, t)))) {
-    if (trace.measure.progress.stoppedBy && !trace.measure.beforeDoubt) {
-      break;
-    }
-    judge(trace, fix, round);
-    trace.measure.judgedUntil = fix.t;
-  }
-  return trace;
+  const within = fixes.filter(({t}) => isWithin(span, t));
+  return judgeAll(within, round, from);
 };
+
+const NEVER_STARTED = {startedAt: Infinity, distanceM: Infinity};
+
+/** The fixes that pass screening, oldest first, with nothing counted. */
+export const plausibleOf = (fixes: readonly Fix[]): Fix[] =>
+  judgeAll(fixes, NEVER_STARTED, NO_MEASURE).plausible;
