@@ -8,13 +8,13 @@ import {
   type NewPhoneTracker,
   type PhoneTracker,
 } from '@midmar/core';
-import {Mutex} from 'es-toolkit';
 import {DataSource, type EntityManager} from 'typeorm';
 import {CamelEntity} from '../camels/camel.entity.ts';
 import {changeSettings} from '../commands/issue-command.ts';
 import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {Clock} from '../platform/clock.ts';
 import {Throttle, type RateLimit} from '../platform/throttle.ts';
+import {Turns} from '../platform/turns.ts';
 import {applyEdit} from '../records/apply-edit.ts';
 import {compareNames} from '../records/name-order.ts';
 import {
@@ -34,7 +34,7 @@ const FAILED_CLAIMS: RateLimit = {name: 'claim', tries: 10, perS: 15 * 60};
 
 @Injectable()
 export class DevicesService {
-  private readonly claimTurns = new Map<string, Mutex>();
+  private readonly claimTurns = new Turns();
 
   constructor(
     private readonly database: DataSource,
@@ -61,24 +61,16 @@ export class DevicesService {
   }
 
   /** An owner's claims take turns, or a whole stable claimed at once would count as that many guesses. */
-  async claim(ownerId: string, claim: DeviceClaim): Promise<Device> {
-    const turn = this.claimTurns.get(ownerId) ?? new Mutex();
-    this.claimTurns.set(ownerId, turn);
-    await turn.acquire();
-    try {
-      return await this.throttle.countingRefusals(FAILED_CLAIMS, ownerId, () =>
+  claim(ownerId: string, claim: DeviceClaim): Promise<Device> {
+    return this.claimTurns.take(ownerId, () =>
+      this.throttle.countingRefusals(FAILED_CLAIMS, ownerId, () =>
         writeAsOwner(this.database, ownerId, async manager =>
           this.present(
             await claimUnit(manager, ownerId, claim, this.clock.date()),
           ),
         ),
-      );
-    } finally {
-      turn.release();
-      if (!turn.isLocked) {
-        this.claimTurns.delete(ownerId);
-      }
-    }
+      ),
+    );
   }
 
   addPhone(ownerId: string, phone: NewPhoneTracker): Promise<PhoneTracker> {

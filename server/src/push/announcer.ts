@@ -38,13 +38,17 @@ const targetOf = (event: Announcement): PushTarget =>
         roundId: event.round.id,
       };
 
-const findNames = async (manager: EntityManager, ids: string[]) => {
-  const rows = await manager.query<{id: string; name: string}[]>(
-    `SELECT id, name FROM races WHERE id = ANY($1)
-     UNION ALL SELECT id, "displayName" FROM devices WHERE id = ANY($1)`,
-    [ids],
+/** By owner too, since one owner's race may have the id of another's device. */
+const findNames = async (manager: EntityManager, events: Announcement[]) => {
+  const rows = await manager.query<
+    {ownerId: string; id: string; name: string}[]
+  >(
+    `SELECT "ownerId", id, name FROM races WHERE id = ANY($1)
+     UNION ALL SELECT "ownerId", id, "displayName" FROM devices WHERE id = ANY($1)`,
+    [events.map(namedIdOf)],
   );
-  return new Map(rows.map(({id, name}) => [id, name]));
+  const names = new Map(rows.map(row => [row.ownerId + row.id, row.name]));
+  return (event: Announcement) => names.get(ownerOf(event) + namedIdOf(event));
 };
 
 /** Tells owners of events, in their language, if they have asked to be told. */
@@ -64,7 +68,7 @@ export class Announcer {
       return;
     }
     const sender = this.standIns.push ?? this.feed.senderIn(manager);
-    const names = await findNames(manager, events.map(namedIdOf));
+    const nameOf = await findNames(manager, events);
     const owners = await manager.find(UserEntity, {
       where: {id: In(events.map(ownerOf))},
       order: {id: 'ASC'},
@@ -82,7 +86,7 @@ export class Announcer {
         await sender.send(
           owner.id,
           wording[event.kind],
-          [...new Set([names.get(namedIdOf(event)), detail])].join(' · '),
+          [...new Set([nameOf(event), detail])].join(' · '),
           targetOf(event),
         );
       }

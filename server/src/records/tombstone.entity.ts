@@ -1,4 +1,4 @@
-import {Entity, PrimaryColumn} from 'typeorm';
+import {Entity, Index, PrimaryColumn} from 'typeorm';
 import {ErasedWithOwner} from './owned-record.ts';
 
 /** The id of a deleted record, kept so that a late or repeated create cannot bring it back. */
@@ -8,6 +8,7 @@ export class TombstoneEntity {
   @PrimaryColumn('uuid')
   ownerId!: string;
 
+  @Index('tombstones_id')
   @PrimaryColumn('uuid')
   id!: string;
 }

@@ -39,6 +39,7 @@ export class Accounts1799000000000 implements MigrationInterface {
         id uuid,
         PRIMARY KEY ("ownerId", id)
       );
+      CREATE INDEX tombstones_id ON tombstones (id);
 
       CREATE TABLE throttle_counts (
         key varchar(255) PRIMARY KEY,
