@@ -4,7 +4,5 @@ import {program} from './admin/program.ts';
 try {
   await program.parseAsync();
 } catch (error) {
-  const {message, code = 'unknown'} = error as NodeJS.ErrnoException;
-  // A refused connection to a name with several addresses has a code and no message.
-  program.error(`error: ${asPlainText(message || code)}`);
+  program.error(`error: ${asPlainText((error as Error).message)}`);
 }

@@ -8,6 +8,7 @@ import {ExportModule} from './export/export.module.ts';
 import {FormModule} from './form/form.module.ts';
 import {FoundRunsModule} from './found-runs/found-runs.module.ts';
 import {HealthModule} from './health/health.module.ts';
+import {Drain} from './http/drain.ts';
 import {IngestModule} from './ingest/ingest.module.ts';
 import {LiveModule} from './live/live.module.ts';
 import {NotesModule} from './notes/notes.module.ts';
@@ -48,5 +49,6 @@ import {UsersModule} from './users/users.module.ts';
     TrainingModule,
     UsersModule,
   ],
+  providers: [Drain],
 })
 export class ServerModule {}

@@ -1,4 +1,4 @@
-import {Controller, Get, Header, Query, Res} from '@nestjs/common';
+import {Controller, Get, Query, Res} from '@nestjs/common';
 import {
   commandDeliverySchema,
   commandWaitQuerySchema,
@@ -16,7 +16,6 @@ export class LongPollController {
 
   @Get()
   @ForDevices()
-  @Header('cache-control', 'no-store')
   @Replies(commandDeliverySchema)
   async awaitCommands(
     @DeviceSecret() secret: string,
@@ -30,10 +29,6 @@ export class LongPollController {
       waitS,
       hangUp.signal,
     );
-    if (this.polls.shuttingDown) {
-      // A connection kept alive would hold up the shutdown.
-      reply.header('connection', 'close');
-    }
     return {commands};
   }
 }

@@ -33,7 +33,7 @@ class Bell {
 @Injectable()
 export class LongPollService implements OnModuleDestroy {
   private readonly bells = new Set<Bell>();
-  shuttingDown = false;
+  private shuttingDown = false;
 
   constructor(
     private readonly database: DataSource,

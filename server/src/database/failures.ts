@@ -7,10 +7,11 @@ type DriverError = Error & {code?: string; constraint?: string};
 
 /**
  * SQLSTATEs for a lost connection, a rolled-back transaction, spent resources,
- * a shutdown, a standby, a closed database and a lock timeout; then the socket's own errors.
+ * a shutdown, a standby, a transaction left idle, a missing or closed database and a lock timeout;
+ * then the socket's own errors.
  */
 const OUTAGE_CODE =
-  /^(08|40|53|57|25006$|55000$|55P03$|ECONN|EPIPE$|ETIMEDOUT$|E(HOST|NET)UNREACH$|ENOTFOUND$|EAI_AGAIN$)/;
+  /^(08|40|53|57|25006$|25P03$|3D000$|55000$|55P03$|ECONN|EPIPE$|ETIMEDOUT$|E(HOST|NET)UNREACH$|ENOTFOUND$|EAI_AGAIN$)/;
 
 /** node-postgres gives these no code. */
 const OUTAGE_MESSAGE =

@@ -1,7 +1,8 @@
 import {DataSource, MigrationExecutor} from 'typeorm';
-import type {Settings} from '../platform/settings.ts';
+import {unusableSetting, type Settings} from '../platform/settings.ts';
 import {ENTITIES} from './entities.ts';
 import {MIGRATIONS} from './migrations/index.ts';
+import {LONGEST_SILENCE_MS} from './silence.ts';
 
 const CONNECT_WITHIN_MS = 10_000;
 
@@ -17,19 +18,29 @@ const migrate = (database: DataSource) =>
     ).executePendingMigrations();
   });
 
-/** Connects and brings the schema up to date. */
-export const openDatabase = async (settings: Settings): Promise<DataSource> => {
-  const database = await new DataSource({
+const connect = async (settings: Settings) =>
+  new DataSource({
     type: 'postgres',
     url: settings.DATABASE_URL,
     applicationName: 'midmar',
     poolSize: settings.DATABASE_POOL_SIZE,
     connectTimeoutMS: CONNECT_WITHIN_MS,
-    extra: {keepAlive: true, keepAliveInitialDelayMillis: CONNECT_WITHIN_MS},
+    extra: {
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECT_WITHIN_MS,
+      // Frees the locks of a process that froze or lost its network.
+      idle_in_transaction_session_timeout: LONGEST_SILENCE_MS,
+    },
     installExtensions: false,
     entities: ENTITIES,
     migrations: MIGRATIONS,
   }).initialize();
+
+/** Connects and brings the schema up to date. */
+export const openDatabase = async (settings: Settings): Promise<DataSource> => {
+  const database = await connect(settings).catch((error: unknown) => {
+    throw unusableSetting('DATABASE_URL', error);
+  });
   try {
     await migrate(database);
   } catch (error) {

@@ -1,6 +1,7 @@
 import type {Fix, TimeSpan} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
 import {queryPrepared} from '../database/query-prepared.ts';
+import {allowSilence} from '../database/silence.ts';
 import {epochMsOf, timestampOf} from './epoch-sql.ts';
 
 export interface DeviceFixes {
@@ -113,6 +114,7 @@ export const eraseFixesOf = async (
   manager: EntityManager,
   ownerId: string,
 ): Promise<void> => {
+  await allowSilence(manager);
   await manager.query(
     `WITH erased AS (DELETE FROM fix_sources WHERE "ownerId" = $1 RETURNING id)
      DELETE FROM fixes WHERE "sourceId" = ANY(ARRAY(SELECT id FROM erased))`,

@@ -8,8 +8,7 @@ import {
 import {Refusal, type ErrorCode} from '@midmar/core';
 import type {FastifyReply} from 'fastify';
 import {isOutage} from '../database/failures.ts';
-
-const OUTAGE_RETRY_S = 2;
+import {unavailable} from '../platform/unavailable.ts';
 
 /** What the framework refuses before a route runs. */
 const FRAMEWORK_CODES: Partial<Record<number, ErrorCode>> = {
@@ -30,9 +29,17 @@ const refusalOf = (error: unknown): Refusal => {
           fields: [{field: '', problem: 'invalid'}],
         });
   }
-  return isOutage(error)
-    ? new Refusal('unavailable', {retryAfterS: OUTAGE_RETRY_S})
-    : new Refusal('internal');
+  return isOutage(error) ? unavailable() : new Refusal('internal');
+};
+
+export const sendRefusal = (
+  reply: FastifyReply,
+  {status, body}: Refusal,
+): void => {
+  if (body.retryAfterS !== undefined) {
+    reply.header('retry-after', body.retryAfterS);
+  }
+  reply.status(status).type('application/json').send(body);
 };
 
 /** Turns every error into `{code, message, …}`. */
@@ -42,7 +49,8 @@ export class RefusalFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const {status, body} = refusalOf(error);
+    const refusal = refusalOf(error);
+    const {status, body} = refusal;
     // The route's pattern and never its URL, which may hold a device's secret.
     const entry = {
       msg: body.code,
@@ -55,9 +63,6 @@ export class RefusalFilter implements ExceptionFilter {
     } else {
       this.logger.log(entry);
     }
-    if (body.retryAfterS !== undefined) {
-      reply.header('retry-after', body.retryAfterS);
-    }
-    reply.status(status).type('application/json').send(body);
+    sendRefusal(reply, refusal);
   }
 }

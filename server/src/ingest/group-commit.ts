@@ -3,8 +3,8 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {Refusal} from '@midmar/core';
 import {chunk, clamp, TimeoutError, withTimeout, zip} from 'es-toolkit';
 import {isOutage} from '../database/failures.ts';
+import {unavailable} from '../platform/unavailable.ts';
 
-const RETRY_AFTER_S = 2;
 const LONGEST_PAUSE_MS = 100;
 const TURNS_TO_ANSWER = 16;
 
@@ -26,9 +26,6 @@ interface Waiter<Job, Reply> {
   resolve: (reply: Reply) => void;
   reject: (error: unknown) => void;
 }
-
-const unavailable = () =>
-  new Refusal('unavailable', {retryAfterS: RETRY_AFTER_S});
 
 /** Jobs that arrive while one batch commits form the next. None is answered before its commit. */
 export class GroupCommit<Job, Reply extends object> {

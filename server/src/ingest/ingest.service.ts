@@ -17,10 +17,8 @@ const LIMITS: GroupLimits = {
   patienceMs: 10_000,
 };
 
-/** They free the locks of a batch that was given up, or whose process froze. */
-const TIMEOUTS = `
-  SET LOCAL statement_timeout = ${LIMITS.patienceMs};
-  SET LOCAL idle_in_transaction_session_timeout = ${3 * LIMITS.patienceMs}`;
+/** Frees the locks of a batch that was given up. */
+const TIMEOUT = `SET LOCAL statement_timeout = ${LIMITS.patienceMs}`;
 
 /** A batch finds each row by its key. A scan planned while a table was small would be kept as it grows. */
 const LOOKUPS_ONLY = [
@@ -70,7 +68,7 @@ export class IngestService implements BeforeApplicationShutdown {
       .map(({t}) => t);
     return this.partitions.withDaysFor(times, () =>
       this.database.transaction(async manager => {
-        await manager.query(`${TIMEOUTS}; ${LOOKUPS_ONLY}`);
+        await manager.query(`${TIMEOUT}; ${LOOKUPS_ONLY}`);
         const taken = await takeReports(manager, arrivals, this.clock.now());
         await this.announcer.announce(manager, taken.events);
         return taken.outcomes;

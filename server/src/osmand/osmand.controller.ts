@@ -1,4 +1,4 @@
-import {Body, Controller, Get, Header, Post, Query} from '@nestjs/common';
+import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {reportReplySchema, type ReportReply} from '@midmar/core';
 import {Public} from '../auth/access.ts';
 import {Replies} from '../http/decorators.ts';
@@ -16,7 +16,6 @@ export class OsmAndController {
 
   @Get()
   @Public()
-  @Header('cache-control', 'no-store')
   @Replies(reportReplySchema)
   get(
     @Query({schema: osmAndParametersSchema}) query: object,

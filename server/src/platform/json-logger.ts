@@ -2,6 +2,15 @@ import type {LoggerService} from '@nestjs/common';
 import {pino, type DestinationStream, type Level, type Logger} from 'pino';
 import type {Settings} from './settings.ts';
 
+/** Nest's own list of every module and route, which would bury what an operator needs to see. */
+const START_UP_CONTEXTS = new Set<unknown>([
+  'NestFactory',
+  'InstanceLoader',
+  'RoutesResolver',
+  'RouterExplorer',
+  'NestApplication',
+]);
+
 /** Writes Nest's `Logger` calls as JSON lines. A call takes text, an error, or fields with a `msg`. */
 export class JsonLogger implements LoggerService {
   private readonly pino: Logger;
@@ -25,9 +34,11 @@ export class JsonLogger implements LoggerService {
   readonly warn = this.writerAt('warn');
   readonly error = this.writerAt('error');
 
-  private writerAt(level: Level) {
+  private writerAt(asked: Level) {
     return (entry: string | object, ...rest: unknown[]) => {
       const context = rest.at(-1);
+      const level =
+        asked === 'info' && START_UP_CONTEXTS.has(context) ? 'debug' : asked;
       if (typeof entry === 'string') {
         this.pino[level]({context}, entry);
       } else {

@@ -1,6 +1,6 @@
 import {Module, type DynamicModule} from '@nestjs/common';
 import {TypeOrmModule} from '@nestjs/typeorm';
-import {openDatabase} from '../database/open-database.ts';
+import type {DataSource} from 'typeorm';
 import {Clock} from './clock.ts';
 import {SETTINGS, type Settings} from './settings.ts';
 import {STAND_INS, type StandIns} from './stand-ins.ts';
@@ -11,7 +11,11 @@ import {Wakeups} from './wakeups.ts';
 /** What every subject's module may inject, `DataSource` included. */
 @Module({})
 export class PlatformModule {
-  static with(settings: Settings, standIns: StandIns): DynamicModule {
+  static with(
+    settings: Settings,
+    database: DataSource,
+    standIns: StandIns,
+  ): DynamicModule {
     const providers = [
       {provide: SETTINGS, useValue: settings},
       {provide: STAND_INS, useValue: standIns},
@@ -25,8 +29,8 @@ export class PlatformModule {
       global: true,
       imports: [
         TypeOrmModule.forRootAsync({
-          useFactory: () => ({toRetry: () => false}),
-          dataSourceFactory: () => openDatabase(settings),
+          useFactory: () => ({}),
+          dataSourceFactory: () => Promise.resolve(database),
         }),
       ],
       providers,

@@ -65,3 +65,10 @@ export const readSettings = (environment: NodeJS.ProcessEnv): Settings => {
   }
   return result.data;
 };
+
+/** For a setting that is well formed, and fails once it is used. */
+export const unusableSetting = (name: string, cause: unknown): Error => {
+  const {message, code = 'unknown'} = cause as NodeJS.ErrnoException;
+  // A refused connection to a name with several addresses has a code and no message.
+  return new Error(`${name}: cannot be used (${message || code})`, {cause});
+};
