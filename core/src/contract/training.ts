@@ -21,7 +21,14 @@ export const quickRunSchema = trainingRoundSchema.extend({
 });
 export type QuickRun = z.infer<typeof quickRunSchema>;
 
-const runBreakSchema = z.object({camelId: id, brokeAt: instant});
+const runBreakSchema = z.object({
+  camelId: id,
+  // The search around a break must stay within years of four digits.
+  brokeAt: instant.refine(
+    at => at >= '1970' && at < '9999',
+    failsAs('not_a_date'),
+  ),
+});
 
 const loggedRunSchema = runBreakSchema.extend({
   endedAt: instant,
