@@ -28,8 +28,10 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
               variant="caption"
               weight={selected ? 'bold' : 'regular'}
               color={color}
+              centered
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}>
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}>
               {t(`common.tabs.${name}`)}
             </Txt>
           </Touchable>
@@ -47,12 +49,15 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 2,
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  // Tabs are equal until large text needs more for the longer words.
+  label: {minWidth: 56, paddingHorizontal: 1},
 });
 
 export default TabBar;

@@ -27,6 +27,6 @@ body,
 }
 
 /* react-native-web marks each outermost text and each input like this. */
-.large-text [dir='auto'] {
+.large-text [dir='auto']:not(.banner) {
   zoom: 1.5;
 }

@@ -12,7 +12,7 @@
 }
 
 .banner button {
-  padding: 8px 14px;
+  padding: 8px 12px;
   border: 0;
   background: none;
   color: #55606e;
@@ -28,7 +28,7 @@
   padding-inline-end: 0;
   font-size: 13px;
   text-align: start;
-  overflow-wrap: anywhere;
+  overflow-wrap: break-word;
 }
 
 .banner strong {
