@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import LiveRound from '../components/liveRace/LiveRound';
 import RunningClock from '../components/liveRace/RunningClock';
 import UnloadedFeed from '../components/liveRace/UnloadedFeed';
-import {useIsCramped} from '../components/liveRace/useIsCramped';
 import {useIsCutOff} from '../components/liveRace/useIsCutOff';
 import {useKeepAwake} from '../components/liveRace/useKeepAwake';
 import {useMoment} from '../components/liveRace/useMoment';
@@ -17,6 +16,7 @@ import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppSelector, useCamels, useRoundFeed} from '../redux/hooks';
 import {selectRace, selectRound} from '../redux/selectors';
+import {useIsCramped} from '../utils/useIsCramped';
 
 const LiveRaceScreen = ({navigation, route}: ScreenProps<'LiveRace'>) => {
   const {raceId, roundId} = route.params;

@@ -1,11 +1,11 @@
 import {metresBetween} from '@midmar/core';
 import {renderHook} from '@testing-library/react-native';
 import {glideMsOf, pathOf} from '../../components/liveRace/drawing';
-import {useFollowCamera} from '../../components/liveRace/useFollowCamera';
 import {useNewSplits} from '../../components/liveRace/useNewSplits';
 import {recordingOf} from '../../components/replay/recording';
 import {withPoints} from '../../redux/slices/trail';
 import {cameraAround} from '../../utils/camera';
+import {useFollowCamera} from '../../utils/useFollowCamera';
 import {fixAt} from '../support/records';
 
 /** Of a run due north at 10 m/s that started at time 0. */

@@ -2,8 +2,8 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Txt from '../shared/Txt';
-import {useIsCramped} from './useIsCramped';
 
 interface HeaderClockProps {
   elapsedS: number;

@@ -3,10 +3,10 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Button from '../shared/Button';
 import IconButton from '../shared/IconButton';
 import Row from '../shared/Row';
-import {useIsCramped} from './useIsCramped';
 
 interface LiveActionsProps {
   driving: boolean;

@@ -4,12 +4,12 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MapLine} from '../../services/map';
+import {useFollowCamera} from '../../utils/useFollowCamera';
 import IconButton from '../shared/IconButton';
 import MapWithSheet from '../shared/MapWithSheet';
 import {drawRunners, type Drawing} from './drawing';
 import Leaderboard from './Leaderboard';
 import type {Runner} from './runners';
-import {useFollowCamera} from './useFollowCamera';
 
 interface RaceBoardProps {
   runners: Runner[];

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palette, space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
+import {useIsCramped} from '../../utils/useIsCramped';
 import LaneBadge from '../shared/LaneBadge';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
@@ -11,7 +12,6 @@ import ProgressBar from './ProgressBar';
 import RunnerFigures from './RunnerFigures';
 import type {Runner} from './runners';
 import SignalPill from './SignalPill';
-import {useIsCramped} from './useIsCramped';
 import {gapOf, headlineOf} from './wording';
 
 interface RunnerRowProps extends Runner {

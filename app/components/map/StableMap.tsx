@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {laneColor, palette} from '../../assets/theme';
 import type {MapLine, MapMarker} from '../../services/map';
 import {initialOf} from '../../utils/useCamelWords';
-import {useFollowCamera} from '../liveRace/useFollowCamera';
+import {useFollowCamera} from '../../utils/useFollowCamera';
 import IconButton from '../shared/IconButton';
 import ListBody from '../shared/ListBody';
 import MapWithSheet from '../shared/MapWithSheet';

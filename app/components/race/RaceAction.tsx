@@ -5,7 +5,7 @@ import {startRound} from '../../redux/actions/rounds';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectIsOffline} from '../../redux/selectors';
 import {useAction} from '../../utils/useAction';
-import {useIsCramped} from '../liveRace/useIsCramped';
+import {useIsCramped} from '../../utils/useIsCramped';
 import RoundButtonDock from '../shared/RoundButtonDock';
 import Txt from '../shared/Txt';
 import StartNote from './StartNote';

@@ -8,7 +8,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {space} from '../../assets/theme';
 import {useAppSelector} from '../../redux/hooks';
 import {selectCamel} from '../../redux/selectors';
-import {useIsCramped} from '../liveRace/useIsCramped';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Button from '../shared/Button';
 import MapWithSheet from '../shared/MapWithSheet';
 import Row from '../shared/Row';

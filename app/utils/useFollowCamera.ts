@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import type {LatLng, MapCamera} from '../../services/map';
-import {cameraKeeping} from '../../utils/camera';
+import type {LatLng, MapCamera} from '../services/map';
+import {cameraKeeping} from './camera';
 
 /** About ten seconds at a gallop. */
 const MARGIN_M = 100;
