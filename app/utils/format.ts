@@ -25,6 +25,9 @@ const grouped = new Intl.NumberFormat('en-US');
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
+/** A half rounds up, as in a race time and the CSV. `toFixed` alone takes 46.15 down. */
+const tenths = (value: number) => (Math.round(value * 10) / 10).toFixed(1);
+
 /** How each kind of figure is written, in one language and speed unit. */
 export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
   const {t} = translators[language];
@@ -35,7 +38,7 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     unit: SpeedUnit | 'm' | 'km' | 's' | 'min' | 'h',
   ) => `${value}\u00a0${t(`units.${unit}`)}`;
   const inSpeedUnit = (speedMs: number) => speedIn(speedUnit, speedMs);
-  const speedValue = (speedMs: number) => inSpeedUnit(speedMs).toFixed(1);
+  const speedValue = (speedMs: number) => tenths(inSpeedUnit(speedMs));
   const metres = (distanceM: number) =>
     measure(number(Math.round(distanceM)), 'm');
   const date = (when: When) => local(when).format('D MMM YYYY');
@@ -59,6 +62,8 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     direction: DIRECTIONS[language],
     /** `2,000` */
     number,
+    /** `47.9` */
+    tenths,
     /** `km/h` */
     speedUnit: t(`units.${speedUnit}`),
     /** The number for a chart's axis. */
@@ -86,12 +91,12 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     },
     /** `7:31.4` */
     raceTime: (seconds: number) => {
-      const tenths = Math.round(seconds * 10);
-      return `${Math.floor(tenths / 600)}:${twoDigits(Math.floor(tenths / 10) % 60)}.${tenths % 10}`;
+      const count = Math.round(seconds * 10);
+      return `${Math.floor(count / 600)}:${twoDigits(Math.floor(count / 10) % 60)}.${count % 10}`;
     },
     /** `47.9 s` */
-    seconds: (seconds: number, decimals = 1) =>
-      measure(seconds.toFixed(decimals), 's'),
+    seconds: (seconds: number, decimals: 0 | 1 = 1) =>
+      measure(decimals ? tenths(seconds) : Math.round(seconds), 's'),
     /** `12 s`, `4 min`, `3 h` or `2 days` */
     span,
     /** `14 min` or `2 h 5 min` */

@@ -1,5 +1,7 @@
 import {pairs} from 'd3-array';
 import {
+  isEstimatedAt,
+  piecesOf,
   PLOT_HEIGHT_DP,
   plotOf,
   valueAt,
@@ -61,6 +63,24 @@ describe('a chart', () => {
         {x},
       ).xTicks,
     ).toEqual([0, 100]);
+  });
+
+  it('sets apart the piece of a line that crosses a gap', () => {
+    const points = [
+      [100, 30],
+      [200, 40],
+      [600, 38, true],
+      [700, 39],
+      [800, 37],
+    ];
+    expect(piecesOf(points)).toEqual([
+      {estimated: false, points: points.slice(0, 2)},
+      {estimated: true, points: points.slice(1, 3)},
+      {estimated: false, points: points.slice(2)},
+    ]);
+    expect([200, 400, 600, 700].filter(x => isEstimatedAt(points, x))).toEqual([
+      400, 600,
+    ]);
   });
 
   it('reads the nearest point, and other lines only where they reach', () => {

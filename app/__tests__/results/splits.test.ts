@@ -17,3 +17,13 @@ it('keeps a stretch that falls just short from passing as a full split', () => {
   const run = runOf([50], {lastStretch: {distanceM: 499.7, timeS: 40}});
   expect(stretchesOf(run).at(-1)).toMatchObject({fromM: 500, lengthM: 499});
 });
+
+it('estimates the last stretch only if a gap touches it', () => {
+  const lastStretch = {distanceM: 200, timeS: 20};
+  const estimatesOf = gapSplits =>
+    stretchesOf(runOf([50], {lastStretch, gapSplits, marks: ['gap']})).map(
+      stretch => stretch.estimated,
+    );
+  expect(estimatesOf([0])).toEqual([true, false]);
+  expect(estimatesOf([1])).toEqual([false, true]);
+});

@@ -1,7 +1,13 @@
 import {sort} from 'd3-array';
 import Svg, {Circle, G, Line, Polyline} from 'react-native-svg';
 import {palette} from '../../assets/theme';
-import {PLOT_HEIGHT_DP, valueAt, type ChartSeries, type Plot} from './geometry';
+import {
+  piecesOf,
+  PLOT_HEIGHT_DP,
+  valueAt,
+  type ChartSeries,
+  type Plot,
+} from './geometry';
 
 interface ChartLinesProps {
   plot: Plot;
@@ -18,15 +24,21 @@ const ChartLines = ({plot, series, dots, readX}: ChartLinesProps) => {
     const readY = readX === undefined ? undefined : valueAt(points, readX);
     return (
       <G key={id}>
-        <Polyline
-          points={points.map(([x, y]) => `${xDp(x)},${yDp(y)}`).join(' ')}
-          fill="none"
-          stroke={color}
-          strokeWidth={faint ? 1.5 : 2.5}
-          strokeOpacity={faint ? 0.65 : 1}
-          strokeLinejoin="round"
-          strokeLinecap="round"
-        />
+        {piecesOf(points).map((piece, index) => (
+          <Polyline
+            key={index}
+            strokeDasharray={piece.estimated ? '0.5 5' : undefined}
+            points={piece.points
+              .map(([x, y]) => `${xDp(x)},${yDp(y)}`)
+              .join(' ')}
+            fill="none"
+            stroke={color}
+            strokeWidth={faint ? 1.5 : 2.5}
+            strokeOpacity={faint ? 0.65 : 1}
+            strokeLinejoin="round"
+            strokeLinecap="round"
+          />
+        ))}
         {(dots || points.length === 1) &&
           points.map(([x, y], index) => (
             <Circle key={index} cx={xDp(x)} cy={yDp(y)} r={4} fill={color} />

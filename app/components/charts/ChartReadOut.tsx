@@ -4,7 +4,12 @@ import {radius, space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
 import Row from '../shared/Row';
 import Txt from '../shared/Txt';
-import {valueAt, type ChartAxis, type ChartSeries} from './geometry';
+import {
+  isEstimatedAt,
+  valueAt,
+  type ChartAxis,
+  type ChartSeries,
+} from './geometry';
 
 interface ChartReadOutProps {
   series: readonly ChartSeries[];
@@ -13,17 +18,22 @@ interface ChartReadOutProps {
   readX: number | undefined;
 }
 
-const textOf = ({format, readOut = format}: ChartAxis, value?: number) =>
-  value === undefined ? undefined : readOut(value);
+const textOf = ({format, readOut = format}: ChartAxis, value: number) =>
+  readOut(value);
+
+const readingOf = ({points}: ChartSeries, y: ChartAxis, readX: number) => {
+  const value = valueAt(points, readX);
+  return value === undefined
+    ? '–'
+    : (isEstimatedAt(points, readX) ? '≈' : '') + textOf(y, value);
+};
 
 /** The legend and the touched values. Its height is steady, so the chart holds still under a finger. */
 const ChartReadOut = ({series, x, y, readX}: ChartReadOutProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   const reading = readX !== undefined;
-  const values = series.map(({points}) =>
-    reading ? (textOf(y, valueAt(points, readX)) ?? '–') : undefined,
-  );
+  const values = reading ? series.map(line => readingOf(line, y, readX)) : [];
   return (
     <View>
       <Txt

@@ -1,6 +1,7 @@
-import {bisector, extent, least, nice, ticks} from 'd3-array';
+import {bisector, extent, least, nice, pairs, ticks} from 'd3-array';
 
-export type ChartPoint = readonly [x: number, y: number];
+/** With `estimated`, the line that leads to the point was not measured. */
+export type ChartPoint = readonly [x: number, y: number, estimated?: boolean];
 type Domain = readonly [low: number, high: number];
 
 export interface ChartSeries {
@@ -109,4 +110,22 @@ export const valueAt = (
   return (
     before && after && scale([before[0], after[0]], [before[1], after[1]])(x)
   );
+};
+
+export const isEstimatedAt = (points: readonly ChartPoint[], x: number) =>
+  points[byX.left(points, x)]?.[2] ?? false;
+
+/** A line, cut wherever it changes between measured and estimated. */
+export const piecesOf = (points: readonly ChartPoint[]) => {
+  const pieces: {estimated: boolean; points: ChartPoint[]}[] = [];
+  for (const [from, to] of pairs(points)) {
+    const [, , estimated = false] = to;
+    const last = pieces.at(-1);
+    if (last?.estimated === estimated) {
+      last.points.push(to);
+    } else {
+      pieces.push({estimated, points: [from, to]});
+    }
+  }
+  return pieces;
 };

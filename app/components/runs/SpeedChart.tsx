@@ -50,9 +50,10 @@ const SpeedChart = ({curves}: SpeedChartProps) => {
         label={`${t('results.chart.title')}. ${summaries.join(' ')}`}
         series={curves.map(({curve, ...line}) => ({
           ...line,
-          points: curve.map(([distanceM, speedMs]) => [
+          points: curve.map(([distanceM, speedMs, estimated]) => [
             distanceM,
             format.inSpeedUnit(speedMs),
+            estimated,
           ]),
         }))}
         x={{
@@ -66,7 +67,7 @@ const SpeedChart = ({curves}: SpeedChartProps) => {
           format: format.number,
           readOut: speed =>
             curves.length > 1
-              ? speed.toFixed(1)
+              ? format.tenths(speed)
               : format.speed(speed / format.inSpeedUnit(1)),
         }}
       />

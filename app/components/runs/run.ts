@@ -22,7 +22,7 @@ export const secondsBehind = (timeS: number, leadS: number): number =>
   (Math.round(timeS * 10) - Math.round(leadS * 10)) / 10;
 
 export const stretchesOf = (run: RunSummary): Stretch[] => {
-  const {splits, gapSplits, lastStretch, marks} = run;
+  const {splits, gapSplits, lastStretch} = run;
   const stretches = splits.map((timeS, index) => ({
     fromM: index * SPLIT_M,
     lengthM: SPLIT_M,
@@ -34,8 +34,7 @@ export const stretchesOf = (run: RunSummary): Stretch[] => {
       fromM: splits.length * SPLIT_M,
       lengthM: Math.min(Math.round(lastStretch.distanceM), SPLIT_M - 1),
       timeS: lastStretch.timeS,
-      // The result does not say whether a gap reached this far.
-      estimated: marks.includes('gap'),
+      estimated: gapSplits.includes(splits.length),
     });
   }
   return stretches;

@@ -38,7 +38,7 @@ export default {
   markWhy: {
     no_data:
       'No position arrived during the round. If the tracker sends the run later, you can save it from the camel’s page.',
-    gap: 'Times marked ≈ are estimates, and the result does not count as a best.',
+    gap: 'Times marked ≈ and the chart’s dotted line are estimates, and the result does not count as a best.',
     no_fix_at_start:
       'The first position came well after Start, so the time may be too long. The result does not count as a best.',
   },

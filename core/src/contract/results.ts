@@ -20,7 +20,7 @@ export const runSummarySchema = z.object({
   finished: z.boolean(),
   /** Seconds for each full 500 m. */
   splits: z.array(z.number()),
-  /** Indexes of the splits that a gap touches, whose times are estimates. */
+  /** Indexes of the splits that a gap touches, whose times are estimates. `splits.length` is the last stretch. */
   gapSplits: z.array(z.int()),
   /** What was covered after the last full split. */
   lastStretch: z.object({distanceM: z.number(), timeS: z.number()}).nullable(),
@@ -28,8 +28,8 @@ export const runSummarySchema = z.object({
   /** From the camel's own break over the round's distance. Null if either was not seen. */
   runningTimeS: z.number().nullable(),
   lastKmSpeedMs: z.number().nullable(),
-  /** Speed over distance, as `[distanceM, speedMs]`. */
-  curve: z.array(z.tuple([z.number(), z.number()])),
+  /** Speed over distance, as `[distanceM, speedMs]`. A third value, true, marks an average across a gap. */
+  curve: z.array(z.tuple([z.number(), z.number(), z.literal(true).optional()])),
   /** The thinned trail as an encoded polyline. */
   path: z.string(),
 });

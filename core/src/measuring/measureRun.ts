@@ -48,7 +48,7 @@ export const measureRun = (
       gapMarked: gaps.length > 0,
     }),
     lastKmSpeedMs: lastKmSpeedOf(trail),
-    curve: curveOf(trail),
+    curve: curveOf(trail, gaps),
     path: encodePath(trail),
   };
 };

@@ -33,3 +33,9 @@ export const fixWindowOf = (round: MeasuredRound): TimeSpan => ({
   to:
     (round.endedAt ?? round.startedAt + ROUND_TIME_LIMIT_MS) + AROUND_ROUND_MS,
 });
+
+export const isTouchedBy = (
+  gaps: readonly TimeSpan[],
+  from: number,
+  to: number,
+): boolean => gaps.some(gap => gap.from < to && gap.to > from);

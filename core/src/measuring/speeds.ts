@@ -1,6 +1,7 @@
 import type {RunSummary} from '../contract/results.ts';
 import {pairsOf, secondsBetween} from './fix.ts';
 import {GAP_MS} from './plausibility.ts';
+import {isTouchedBy, type TimeSpan} from './round.ts';
 import {averageSpeedMs} from './standing.ts';
 import {
   LINE_TOLERANCE_M,
@@ -17,6 +18,8 @@ const LAST_KM_M = 1000;
 interface Stretch {
   lengthM: number;
   timeS: number;
+  endM: number;
+  estimated: boolean;
 }
 
 const stepsOf = (trail: readonly TrailPoint[]) =>
@@ -25,6 +28,7 @@ const stepsOf = (trail: readonly TrailPoint[]) =>
     timeS: movingTimeS(from, to),
     sinceLastS: secondsBetween(from.t, to.t),
     endM: to.distanceM,
+    endAt: to.t,
   }));
 type Steps = ReturnType<typeof stepsOf>;
 
@@ -51,22 +55,37 @@ export const topSpeedOf = (trail: readonly TrailPoint[]): number =>
   );
 
 /** Each point is the speed over the stretch that ends there. */
-export const curveOf = (trail: readonly TrailPoint[]): RunSummary['curve'] => {
+export const curveOf = (
+  trail: readonly TrailPoint[],
+  gaps: readonly TimeSpan[],
+): RunSummary['curve'] => {
   const totalM = trail.at(-1)?.distanceM ?? 0;
-  const stretches = new Map<number, Stretch & {endM: number}>();
+  const stretches = new Map<number, Stretch>();
   for (const step of stepsOf(trail).filter(({lengthM}) => lengthM > 0)) {
     const slot = Math.ceil((step.endM / totalM) * CURVE_POINTS);
-    const {lengthM = 0, timeS = 0} = stretches.get(slot) ?? {};
+    const {
+      lengthM = 0,
+      timeS = 0,
+      estimated = false,
+    } = stretches.get(slot) ?? {};
     stretches.set(slot, {
       lengthM: lengthM + step.lengthM,
       timeS: timeS + step.timeS,
       endM: step.endM,
+      estimated:
+        estimated ||
+        isTouchedBy(
+          gaps,
+          step.endAt - Math.round(step.timeS * 1000),
+          step.endAt,
+        ),
     });
   }
-  return [...stretches.values()].map(({lengthM, timeS, endM}) => [
-    Math.round(endM),
-    Math.round(averageSpeedMs(lengthM, timeS) * 100) / 100,
-  ]);
+  return [...stretches.values()].map(({lengthM, timeS, endM, estimated}) => {
+    const distanceM = Math.round(endM);
+    const speedMs = Math.round(averageSpeedMs(lengthM, timeS) * 100) / 100;
+    return estimated ? [distanceM, speedMs, true] : [distanceM, speedMs];
+  });
 };
 
 export const lastKmSpeedOf = (trail: readonly TrailPoint[]): number | null => {

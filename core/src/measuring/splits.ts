@@ -1,6 +1,6 @@
 import type {RunSummary} from '../contract/results.ts';
 import {pairsOf, secondsBetween} from './fix.ts';
-import type {TimeSpan} from './round.ts';
+import {isTouchedBy, type TimeSpan} from './round.ts';
 import {LINE_TOLERANCE_M, passedAt, type TrailPoint} from './trail.ts';
 
 export const SPLIT_M = 500;
@@ -21,11 +21,13 @@ export const splitsOf = (
     distanceM: end.distanceM - count * SPLIT_M,
     timeS: secondsBetween(crossings.at(-1) ?? startedAt, end.t),
   };
+  const lastStretch = rest.distanceM >= SHORTEST_STRETCH_M ? rest : null;
+  const ends = lastStretch ? [...crossings, end.t] : crossings;
   return {
     splits: spans.map(([from, to]) => secondsBetween(from, to)),
-    gapSplits: spans.flatMap(([from, to], index) =>
-      gaps.some(gap => gap.from < to && gap.to > from) ? [index] : [],
+    gapSplits: pairsOf([startedAt, ...ends]).flatMap(([from, to], index) =>
+      isTouchedBy(gaps, from, to) ? [index] : [],
     ),
-    lastStretch: rest.distanceM >= SHORTEST_STRETCH_M ? rest : null,
+    lastStretch,
   };
 };

@@ -168,6 +168,24 @@ describe('the result', () => {
     });
   });
 
+  test.each([
+    [60, [1], 900],
+    [110, [2], 1400],
+  ])(
+    'with a gap from %i s marks only the split and the part of the curve that it touches',
+    (fromS, gapSplits, endM) => {
+      const fixes = [
+        ...fixesOf(0, fromS, 5, steady),
+        ...fixesOf(fromS + 30, 200, 5, steady),
+      ];
+      const result = measureRun(fixes, roundOf(1450));
+      expect(result.gapSplits).toEqual(gapSplits);
+      expect(result.curve.filter(point => point[2])).toEqual([
+        [endM, 10, true],
+      ]);
+    },
+  );
+
   test('gains nothing from a camel that sets off after End', () => {
     const fixes = [...fixesOf(0, 62, 2, () => 0), fixAt(64, 20), fixAt(66, 22)];
     expect(measureRun(fixes, roundOf(1000, 60)).distanceM).toBe(0);
