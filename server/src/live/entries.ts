@@ -21,9 +21,9 @@ export const loadLog = async (
   manager: EntityManager,
   round: StartedRound,
   pairs: Pair[],
-  span = fixWindowOf(round),
 ): Promise<(pair: Pair) => Fix[]> => {
   const deviceIds = pairs.map(({deviceId}) => deviceId);
+  const span = fixWindowOf(round);
   const log = await readFixes(manager, round.ownerId, deviceIds, span);
   return ({deviceId}) => log.get(deviceId) ?? [];
 };

@@ -1,4 +1,3 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import {
   finishedAtOf,
   fixWindowOf,
@@ -7,6 +6,7 @@ import {
   trailLengthOf,
 } from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {mapFixes} from '../fix-log/map-fixes.ts';
 import {wake} from '../platform/wakeups.ts';
 import type {Announcement} from '../push/announcer.ts';
 import {storeResults} from '../results/store-results.ts';
@@ -45,28 +45,21 @@ export const stopClock = async (
  * A finisher is measured with the clock still running: it may have crossed the
  * line in a gap, which only a fix from well after the end shows.
  */
-const measureEntries = async (
+const measureEntries = (
   manager: EntityManager,
   round: StartedRound,
   entries: Entry[],
   endedAt: number,
 ) => {
   const {from, to} = fixWindowOf(round);
-  const fixesOf = await loadLog(manager, round, entries, {
-    from,
-    to: Math.max(to, ...entries.map(judgedUntilOf)),
-  });
-  const runs = [];
-  for (const entry of entries) {
-    const summary = measureRun(fixesOf(entry), {
+  const span = {from, to: Math.max(to, ...entries.map(judgedUntilOf))};
+  return mapFixes(manager, round.ownerId, entries, span, (fixes, entry) => ({
+    camelId: entry.camelId,
+    ...measureRun(fixes, {
       ...round,
       endedAt: finishTimeOf(entry) <= endedAt ? null : endedAt,
-    });
-    runs.push({camelId: entry.camelId, ...summary});
-    // A full field over a long round would otherwise hold up every other request.
-    await nextTurn();
-  }
-  return runs;
+    }),
+  }));
 };
 
 /**
