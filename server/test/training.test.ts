@@ -63,6 +63,19 @@ describe('a quick run', () => {
 });
 
 describe('a forgotten run', () => {
+  it('has all its companions at once, however many other trackers are on', async () => {
+    const stable = await fitStable(server, 70);
+    const fixes = morningRun();
+    const standing = fixes.map(({t}) => fixAt(Date.parse(t), 0));
+    await Promise.all(
+      stable.runners.map(({report}, lane) =>
+        report({fixes: lane < 20 ? fixes : standing}),
+      ),
+    );
+    const [run] = await foundFor(stable);
+    expect(run.companions).toHaveLength(19);
+  });
+
   it('is saved with its companion, timed from the break, once and unannounced', async () => {
     const stable = await fitStable(server, 2);
     const fixes = morningRun();

@@ -10,8 +10,9 @@ import {
   secondsBetween,
   speedBetween,
 } from './fix.ts';
-import {type Gallop, gallopsOf} from './gallops.ts';
-import {isWithin} from './round.ts';
+import {fastSpellsOf, type Gallop, gallopsOf} from './gallops.ts';
+import {GAP_MS, gapsIn} from './plausibility.ts';
+import {isWithin, type TimeSpan} from './round.ts';
 import {averageSpeedMs} from './standing.ts';
 import {traceRun} from './trace.ts';
 import {LINE_TOLERANCE_M} from './trail.ts';
@@ -39,6 +40,7 @@ export interface LoggedRun {
   endedAt: number;
   distanceM: number;
   avgSpeedMs: number;
+  hasGap: boolean;
 }
 
 /** The moments at which the tracker had been at road speed for a spell. */
@@ -61,13 +63,15 @@ const roadTimesOf = (fixes: readonly Fix[]) => {
 
 const runOf = (fixes: readonly Fix[], {brokeAt, endedAt}: Gallop) => {
   const round = {startedAt: brokeAt, endedAt, distanceM: Infinity};
-  const distanceM = traceRun(fixes, round).points.at(-1)?.distanceM ?? 0;
+  const {points, plausible} = traceRun(fixes, round);
+  const distanceM = points.at(-1)?.distanceM ?? 0;
   const timeS = secondsBetween(brokeAt, endedAt);
   return {
     brokeAt,
     endedAt,
     distanceM,
     avgSpeedMs: averageSpeedMs(distanceM, timeS),
+    hasGap: gapsIn(plausible, brokeAt).length > 0,
   };
 };
 
@@ -91,6 +95,20 @@ type Break = Pick<LoggedRun, 'brokeAt'>;
 
 export const brokeTogether = (a: Break, b: Break): boolean =>
   Math.abs(a.brokeAt - b.brokeAt) <= BROKE_TOGETHER_MS;
+
+const reachOf = ({brokeAt}: Break, gaps: number): TimeSpan => {
+  const reachMs = BROKE_TOGETHER_MS + gaps * GAP_MS;
+  return {from: brokeAt - reachMs, to: brokeAt + reachMs};
+};
+
+/** The part of the fix log to load for `setsOffWith`. */
+export const breakWindowOf = (run: Break): TimeSpan => reachOf(run, 2);
+
+/** A quick look at whether another camel's fixes, oldest first, are worth searching for a run that broke with this one. */
+export const setsOffWith = (run: Break, fixes: readonly Fix[]): boolean =>
+  fastSpellsOf(fixes).some(({first}) =>
+    isWithin(reachOf(run, 1), (fixes[first] as Fix).t),
+  );
 
 /** The longest whole hundred of metres that each run finishes, in a round from the first break. */
 export const recoveredDistanceM = (

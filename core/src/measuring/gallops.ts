@@ -22,7 +22,7 @@ export interface Gallop {
 }
 
 /** Indexes of the fixes at which each spell begins and ends. */
-const fastSpellsOf = (fixes: readonly Fix[]) => {
+export const fastSpellsOf = (fixes: readonly Fix[]) => {
   const spells: {first: number; last: number; endedAt: number}[] = [];
   pairsOf(fixes).forEach(([from, to], index) => {
     if (

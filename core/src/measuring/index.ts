@@ -1,4 +1,5 @@
 export {
+  breakWindowOf,
   BROKE_TOGETHER_MS,
   brokeTogether,
   findRuns,
@@ -6,6 +7,7 @@ export {
   LONGEST_RUN_MS,
   recoveredDistanceM,
   RUN_MARGIN_MS,
+  setsOffWith,
 } from './findRuns.ts';
 export {
   type Fix,
@@ -15,6 +17,7 @@ export {
   type Place,
   readFix,
 } from './fix.ts';
+export {levelStandings} from './level.ts';
 export {measureRun} from './measureRun.ts';
 export {decodePath, METRES_PER_DEGREE, thinTrail} from './path.ts';
 export {standingsAt} from './replay.ts';

@@ -1,9 +1,11 @@
 import {expect, test} from 'vitest';
 import {
+  breakWindowOf,
   brokeTogether,
   findRuns,
   measureRun,
   recoveredDistanceM,
+  setsOffWith,
 } from '../../src/index.ts';
 import {at, breakingAt, fixAt, fixesOf} from './track.ts';
 
@@ -30,6 +32,7 @@ test('a run is found with its break, distance and speed', () => {
       endedAt: at(304),
       distanceM: expect.closeTo(2010),
       avgSpeedMs: expect.closeTo(2010 / 203),
+      hasGap: false,
     },
   ]);
 });
@@ -118,3 +121,21 @@ test('camels that broke together all finish the recovered distance', () => {
 test('the recovered distance stays within what a round may have', () => {
   expect(recoveredDistanceM([{brokeAt: 0, distanceM: 26_000}])).toBe(20_000);
 });
+
+test.each([1, 2, 5, 10])(
+  'the quick look at %i s reports keeps every companion, and no camel that stands or is already running',
+  intervalS => {
+    const run = {brokeAt: at(0)};
+    const {from, to} = breakWindowOf(run);
+    const isKept = brokeS =>
+      setsOffWith(
+        run,
+        fixesOf(-103, 100, intervalS, breakingAt(brokeS)).filter(
+          ({t}) => t >= from && t <= to,
+        ),
+      );
+    expect([-70, -20, -7, 0, 13, 20, 70].filter(isKept)).toEqual([
+      -20, -7, 0, 13, 20,
+    ]);
+  },
+);

@@ -1,10 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {
-  BROKE_TOGETHER_MS,
-  brokeTogether,
-  RUN_MARGIN_MS,
-  type FoundRun,
-} from '@midmar/core';
+import {BROKE_TOGETHER_MS, brokeTogether, type FoundRun} from '@midmar/core';
 import {partition, uniq} from 'es-toolkit';
 import {DataSource, type EntityManager} from 'typeorm';
 import {CamelEntity} from '../camels/camel.entity.ts';
@@ -65,7 +60,7 @@ export class FoundRunsService {
       this.overBy(),
     );
     const runs = logged.filter(({held}) => !held);
-    const beside = await this.unsavedBeside(runs, others);
+    const beside = await this.unsavedBeside(ownerId, runs, others);
     return runs.map(run => ({
       ...toLoggedRun(run),
       companions: beside
@@ -103,17 +98,22 @@ export class FoundRunsService {
   }
 
   private async unsavedBeside(
+    ownerId: string,
     runs: CamelRun[],
     others: WornDevice[],
   ): Promise<CamelRun[]> {
-    const [newest] = runs;
-    if (!newest) {
+    if (runs.length === 0) {
       return [];
     }
-    await this.scanner.catchUp({
-      deviceIds: devicesOf(others),
-      before: new Date(newest.endedAt.getTime() + RUN_MARGIN_MS),
-    });
+    // Newest first, and unscanned fixes seldom reach back past one run.
+    for (const {brokeAt, endedAt} of runs) {
+      const run = {brokeAt: brokeAt.getTime(), endedAt: endedAt.getTime()};
+      if (
+        !(await this.scanner.catchUpBeside(ownerId, devicesOf(others), run))
+      ) {
+        break;
+      }
+    }
     const beside = await this.brokenAround(
       this.database.manager,
       others,

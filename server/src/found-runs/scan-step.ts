@@ -1,70 +1,81 @@
 import {
   findRuns,
   LONGEST_RUN_MS,
-  measureRun,
   RUN_MARGIN_MS,
   type TimeSpan,
 } from '@midmar/core';
-import {Between, type EntityManager} from 'typeorm';
-import {readFixes} from '../fix-log/fix-log.ts';
+import {Any, Between, type EntityManager} from 'typeorm';
 import type {FixSourceEntity} from '../fix-log/fix-source.entity.ts';
+import {mapFixes} from '../fix-log/map-fixes.ts';
 import {LoggedRunEntity} from './logged-run.entity.ts';
+
+export type UnscannedSource = FixSourceEntity & {unscannedFrom: Date};
 
 /** Short enough that a step does not hold up requests. */
 const STEP_MS = 60 * 60_000;
 
 const runsEndingWithin = async (
   manager: EntityManager,
-  {ownerId, deviceId}: FixSourceEntity,
+  ownerId: string,
+  sources: FixSourceEntity[],
   ends: TimeSpan,
 ) => {
   const lookingBack = async (reachMs: number) => {
-    const log = await readFixes(manager, ownerId, [deviceId], {
+    const span = {
       from: ends.from - reachMs - RUN_MARGIN_MS,
       to: ends.to + RUN_MARGIN_MS,
-    });
-    const fixes = log.get(deviceId) ?? [];
-    const runs = findRuns(fixes).filter(
-      ({endedAt}) => endedAt >= ends.from && endedAt <= ends.to,
+    };
+    const runs = await mapFixes(
+      manager,
+      ownerId,
+      sources,
+      span,
+      (fixes, {id}) => findRuns(fixes).map(run => ({...run, sourceId: id})),
     );
-    return {fixes, runs};
+    return runs
+      .flat()
+      .filter(({endedAt}) => endedAt >= ends.from && endedAt <= ends.to);
   };
   const near = await lookingBack(0);
-  const {fixes, runs} = near.runs.some(({brokeAt}) => brokeAt < ends.from)
-    ? await lookingBack(LONGEST_RUN_MS)
+  return near.some(({brokeAt}) => brokeAt < ends.from)
+    ? lookingBack(LONGEST_RUN_MS)
     : near;
-  return runs.map(run => ({
-    ...run,
-    hasGap: measureRun(fixes, {...run, startedAt: run.brokeAt}).marks.includes(
-      'gap',
-    ),
-  }));
 };
 
-/** Finds anew the runs that a locked source's unscanned fixes from `start` on bear on, an hour's worth at most. */
+/**
+ * Finds anew the runs that the oldest hour of unscanned fixes bears on.
+ * The sources are locked, are one owner's, and come oldest first.
+ */
 export const scanStep = async (
   manager: EntityManager,
-  source: FixSourceEntity,
-  start: number,
+  locked: UnscannedSource[],
 ): Promise<void> => {
-  const sourceId = source.id;
+  const [oldest] = locked;
+  if (!oldest) {
+    return;
+  }
+  const start = oldest.unscannedFrom.getTime();
   const ends = {from: start - RUN_MARGIN_MS, to: start + STEP_MS};
-  const runs = await runsEndingWithin(manager, source, ends);
+  const sources = locked.filter(
+    each => each.unscannedFrom.getTime() <= ends.to,
+  );
+  const sourceIds = sources.map(({id}) => id);
+  const runs = await runsEndingWithin(manager, oldest.ownerId, sources, ends);
   await manager.delete(LoggedRunEntity, {
-    sourceId,
+    sourceId: Any(sourceIds),
     endedAt: Between(new Date(ends.from), new Date(ends.to)),
   });
   await manager.insert(
     LoggedRunEntity,
     runs.map(run => ({
       ...run,
-      sourceId,
       brokeAt: new Date(run.brokeAt),
       endedAt: new Date(run.endedAt),
     })),
   );
   await manager.query(
-    `UPDATE fix_sources SET "unscannedFrom" = (SELECT min(t) FROM fixes WHERE "sourceId" = $1 AND t > $2) WHERE id = $1`,
-    [sourceId, new Date(ends.to)],
+    `UPDATE fix_sources source SET "unscannedFrom" = (SELECT min(t) FROM fixes WHERE "sourceId" = source.id AND t > $2)
+     WHERE id = ANY($1)`,
+    [sourceIds, new Date(ends.to)],
   );
 };
