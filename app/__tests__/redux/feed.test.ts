@@ -86,23 +86,23 @@ test('a late fix takes its place in a trail that was already shown', async () =>
   ]);
 });
 
-test('a nudge is followed at once, and a storm of them four times a second', async () => {
+test('a nudge is followed at once, and a storm of them every 300 ms', async () => {
   const {camel, watch, polls, report} = await liveRound({nudges: true});
   await elapse(60_000);
   report(camel, [0]);
   const {result} = watch();
-  await elapse(500);
+  await elapse(600);
   report(camel, [1]);
   await elapse();
   expect(result.current.standings[0].distanceM).toBe(10);
 
   const before = polls();
-  for (let second = 2; second < 52; second += 1) {
+  for (let second = 2; second < 62; second += 1) {
     report(camel, [second]);
     await elapse(20);
   }
   expect(polls() - before).toBe(4);
-  expect(result.current.standings[0].distanceM).toBe(510);
+  expect(result.current.standings[0].distanceM).toBe(610);
 });
 
 test('all who watch share one request at a time, and none is made in the background or after leaving', async () => {

@@ -6,7 +6,7 @@ export const MAX_POINTS_PER_REPLY = 5000;
 /** A phone on a live round asks this often, nudged or not. */
 export const FEED_POLL_MS = 2000;
 /** 35 trackers report far more often than a screen is worth redrawing. */
-export const FEED_GAP_MS = 250;
+export const FEED_GAP_MS = 300;
 
 export const positionPointSchema = z.object({
   roundId: id,

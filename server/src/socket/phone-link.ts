@@ -1,11 +1,11 @@
 import {
+  FEED_GAP_MS,
   SOCKET_HEARTBEAT_MS,
   type Nudge,
   type SocketMessage,
 } from '@midmar/core';
 import type {WebSocket} from 'ws';
 
-const NUDGE_GAP_MS = 100;
 const MAX_UNREAD_BYTES = 256 * 1024;
 
 /** The sending side of one phone's socket. */
@@ -32,7 +32,7 @@ export class PhoneLink {
     }
   }
 
-  /** The first goes at once. Those that follow closely go together, each subject once. */
+  /** The first goes at once. Those that follow closely go together, each subject once, as often as a phone would ask. */
   nudge(nudge: Nudge): void {
     this.heldNudges.set(nudge.subject + nudge.id, nudge);
     if (!this.nudgeGap) {
@@ -43,7 +43,7 @@ export class PhoneLink {
   private releaseNudges(): void {
     this.nudgeGap =
       this.heldNudges.size > 0
-        ? setTimeout(() => this.releaseNudges(), NUDGE_GAP_MS)
+        ? setTimeout(() => this.releaseNudges(), FEED_GAP_MS)
         : undefined;
     this.heldNudges.forEach(data => this.send({event: 'nudge', data}));
     this.heldNudges.clear();
