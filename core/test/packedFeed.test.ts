@@ -56,3 +56,8 @@ test('a lane that the round lacks is not given to another camel', () => {
     'no lane 1',
   );
 });
+
+test('a finish keeps its exact time', () => {
+  const standings = [{...running, finished: true, elapsedS: 95.046}];
+  expect(overTheWire({...feed, standings}).standings).toEqual(standings);
+});

@@ -43,6 +43,14 @@ test('a camel keeps its lane whatever its place, and trails by time or distance'
   ]);
 });
 
+test('the gap between finishers is that between the times shown', () => {
+  const [, second] = runnersAt(100, [
+    standing('a', 100, {finished: true, elapsedS: 95.04}),
+    standing('b', 100, {finished: true, elapsedS: 96.46}),
+  ]);
+  expect(second.behindS).toBe(1.5);
+});
+
 test('a silent or unheard tracker shows no speed', () => {
   expect(runnersAt(61, [standing('a', 51), standing('b', 50)])).toMatchObject([
     {signalLost: false, speedMs: 10},

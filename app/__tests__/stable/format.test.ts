@@ -83,3 +83,10 @@ test('facts leave out what is absent, and isolate the other script', () => {
     'Female · \u2068صبحة\u2069',
   );
 });
+
+test('a split and a race time round a half the same way', () => {
+  expect([plain(english.seconds(46.15)), english.raceTime(46.15)]).toEqual([
+    '46.2 s',
+    '0:46.2',
+  ]);
+});

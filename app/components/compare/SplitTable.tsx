@@ -60,7 +60,7 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
               color={behindS ? 'muted' : 'tealInk'}
               maxFontSizeMultiplier={1.2}>
               {behindS
-                ? t('results.behind', {time: behindS.toFixed(1)})
+                ? t('results.behind', {time: format.tenths(behindS)})
                 : t('results.splits.best')}
             </Txt>
           )}
@@ -92,7 +92,7 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
           ))}
         </View>
         {stretches.map(stretch =>
-          rowOf(nameOf(stretch), stretch, timeS => timeS.toFixed(1)),
+          rowOf(nameOf(stretch), stretch, format.tenths),
         )}
         {rowOf(
           t(total.fromM > 0 ? 'compare.totalFrom' : 'compare.total', {

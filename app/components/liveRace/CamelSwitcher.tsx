@@ -35,7 +35,7 @@ const CamelSwitcher = ({
         directional
         size={40}
         icon={step > 0 ? ChevronRight : ChevronLeft}
-        label={t(step > 0 ? 'live.driving.next' : 'live.driving.previous')}
+        label={t(step > 0 ? 'results.next' : 'results.previous')}
         onPress={() => onSwitch((lane + step + fieldSize) % fieldSize)}
       />
     );
@@ -60,7 +60,7 @@ const CamelSwitcher = ({
         {fieldSize > 1 && (
           <Txt weight="semiBold" color="muted" maxFontSizeMultiplier={1.2}>
             {format.facts(
-              t('live.driving.place', {place, total: fieldSize}),
+              t('results.place', {place, field: fieldSize}),
               !signalLost && gapOf(runner, t, format),
             )}
           </Txt>

@@ -5,6 +5,7 @@ import {
   type Standing,
 } from '@midmar/core';
 import {min} from 'd3-array';
+import {secondsBehind} from '../runs/run';
 
 /** Epoch milliseconds, on the server's clock. */
 export interface RoundClock {
@@ -90,7 +91,7 @@ export const runnersOf = (
       speedMs: hasSpeed ? standing.speedMs : null,
       finishS: finished ? elapsedS : null,
       behindM: Math.round(leader.distanceM) - Math.round(distanceM),
-      behindS: finished ? elapsedS - leader.elapsedS : 0,
+      behindS: finished ? secondsBehind(elapsedS, leader.elapsedS) : 0,
       signalLost,
       awaited: endedAt !== null && !finished && (heard ?? 0) < endedAt,
     };

@@ -36,7 +36,7 @@ export const gapOf = (
   format: Format,
 ): string | null => {
   if (behindS > 0) {
-    return t('live.behindS', {time: format.seconds(behindS)});
+    return t('results.behind', {time: format.seconds(behindS)});
   }
   return behindM > 0
     ? t('live.behindM', {distance: format.metres(behindM)})
@@ -52,7 +52,7 @@ export const spokenSplitOf = (
 ): string =>
   t('live.spoken.split', {
     metres: String(split.distanceM),
-    seconds: split.timeS.toFixed(1),
+    seconds: format.tenths(split.timeS),
     speed: format.speedValue(SPLIT_M / split.timeS),
     unit: t(`live.spoken.${speedUnit}`),
   });

@@ -18,7 +18,6 @@ export default {
   leaderboard: 'الترتيب',
   // The mark keeps the sign to the left of the digits.
   behindM: '\u200e−{{distance}}',
-  behindS: '\u200e+{{time}}',
   average: 'المتوسط\u00a0{{speed}}',
   finished: 'وصلت',
   signalLost: 'انقطعت الإشارة',
@@ -56,9 +55,6 @@ export default {
   },
   driving: {
     open: 'وضع القيادة',
-    previous: 'المطية السابقة',
-    next: 'المطية التالية',
-    place: 'المركز {{place}} من {{total}}',
     toGo: 'متر حتى خط النهاية',
     speak: 'نطق توقيت المقاطع',
     speakHint: 'كل 500 م',

@@ -11,7 +11,6 @@ export default {
   zoomOut: 'Show the whole trail',
   leaderboard: 'Leaderboard',
   behindM: '−{{distance}}',
-  behindS: '+{{time}}',
   average: 'avg\u00a0{{speed}}',
   finished: 'Finished',
   signalLost: 'signal lost',
@@ -45,9 +44,6 @@ export default {
   },
   driving: {
     open: 'Driving view',
-    previous: 'Previous camel',
-    next: 'Next camel',
-    place: 'Place {{place}} of {{total}}',
     toGo: 'metres to go',
     speak: 'Speak splits',
     speakHint: 'Every 500 m',

@@ -63,7 +63,8 @@ export const packFeed = (
       hundredths(standing.distanceM),
       hundredths(standing.speedMs),
       hundredths(standing.avgSpeedMs),
-      hundredths(standing.elapsedS),
+      // Rounded here and again on screen, a finish could differ from its result.
+      standing.finished ? standing.elapsedS : hundredths(standing.elapsedS),
       standing.lastHeardAt === null
         ? null
         : now - Date.parse(standing.lastHeardAt),
