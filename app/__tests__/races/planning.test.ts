@@ -1,6 +1,6 @@
 import {asLastTime} from '../../components/quickRun/lastTime';
 import {obstacleOf} from '../../components/race/obstacle';
-import {byRanking, ranksOf} from '../../components/raceBuilder/byRanking';
+import {byRanking} from '../../components/raceBuilder/byRanking';
 import {orderAfterMove} from '../../components/raceBuilder/moveRound';
 
 const fitted = id => ({id, deviceId: `on-${id}`});
@@ -25,15 +25,16 @@ test('a line-up is told by its gravest obstacle', () => {
   expect(of('abcde')).toEqual({kind: 'noDevice', camelIds: ['e']});
 });
 
-test('the picker has the fastest first, then the camels that can run', () => {
-  const ranks = ranksOf([
+test('the picker has the fastest first, with ties as on Ranking, then the camels that can run', () => {
+  const ranking = [
     {camelId: 'd', best: {timeS: 80}},
-    {camelId: 'c', best: {timeS: 90}},
-  ]);
+    {camelId: 'c', best: {timeS: 80.04}},
+  ];
   const camels = [bare('a'), fitted('b'), fitted('c'), bare('d')];
+  const {ordered, placings} = byRanking(camels, ranking);
 
-  expect(byRanking(camels, ranks).map(({id}) => id)).toEqual([...'dcba']);
-  expect(ranks.get('c')).toEqual({place: 2, timeS: 90});
+  expect(ordered.map(({id}) => id)).toEqual([...'dcba']);
+  expect([...'dc'].map(id => placings.get(id).place)).toEqual([1, 1]);
 });
 
 test('drafts change places around a round that has run', () => {

@@ -5,10 +5,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import {useCamels, useRanking} from '../../redux/hooks';
+import {useCamels} from '../../redux/hooks';
 import DevicePill from '../devices/DevicePill';
 import DeviceSwapSheet from '../devices/DeviceSwapSheet';
 import NoCamels from '../devices/NoCamels';
+import {useRankingAt} from '../ranking/useRankingAt';
 import Button from '../shared/Button';
 import CamelPickerList from '../shared/CamelPickerList';
 import Icon from '../shared/Icon';
@@ -16,7 +17,7 @@ import Notice from '../shared/Notice';
 import PinnedFooter from '../shared/PinnedFooter';
 import Screen from '../shared/Screen';
 import Txt from '../shared/Txt';
-import {byRanking, ranksOf} from './byRanking';
+import {byRanking} from './byRanking';
 import RankingNote from './RankingNote';
 import RankPill from './RankPill';
 
@@ -38,11 +39,10 @@ const LineUpPicker = ({
   const {t} = useTranslation();
   const format = useFormat();
   const camels = useCamels();
-  const ranking = useRanking(distanceM ? {distanceM, basis: 'running'} : null);
-  const ranks = useMemo(() => ranksOf(ranking.data), [ranking.data]);
-  const ordered = useMemo(
-    () => byRanking(camels.data, ranks),
-    [camels.data, ranks],
+  const ranking = useRankingAt(distanceM);
+  const {ordered, placings} = useMemo(
+    () => byRanking(camels.data, ranking.read.data),
+    [camels.data, ranking.read.data],
   );
   const [fittingId, setFittingId] = useState<string>();
   usePreventRemove(true, onDone);
@@ -88,7 +88,7 @@ const LineUpPicker = ({
           renderEnd={markOf}
           renderDetail={({id, deviceId}) => (
             <>
-              <RankPill rank={ranks.get(id)} />
+              <RankPill placing={placings.get(id)} />
               <DevicePill deviceId={deviceId} />
             </>
           )}

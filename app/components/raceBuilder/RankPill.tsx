@@ -1,23 +1,24 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
+import type {Placing} from '../ranking/placings';
 import Pill from '../shared/Pill';
 
 interface RankPillProps {
-  rank: {place: number; timeS: number} | undefined;
+  placing: Placing | undefined;
 }
 
-const RankPill = ({rank}: RankPillProps) => {
+const RankPill = ({placing}: RankPillProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   return (
-    rank && (
+    placing && (
       <Pill
-        tone={rank.place === 1 ? 'warning' : 'neutral'}
-        icon={rank.place === 1 ? Trophy : undefined}
+        tone={placing.place === 1 ? 'warning' : 'neutral'}
+        icon={placing.place === 1 ? Trophy : undefined}
         text={t('races.lineUp.rank', {
-          place: rank.place,
-          time: format.raceTime(rank.timeS),
+          place: placing.place,
+          time: format.raceTime(placing.best.timeS),
         })}
       />
     )

@@ -1,17 +1,16 @@
-import type {RankedCamel} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
-import type {Read} from '../../models/read';
+import type {Ranking} from '../ranking/useRankingAt';
 import Txt from '../shared/Txt';
 
 interface RankingNoteProps {
   distanceM: number | undefined;
-  ranking: Read<RankedCamel[] | undefined>;
+  ranking: Ranking;
 }
 
-const stateOf = ({data, failure}: RankingNoteProps['ranking']) => {
+const stateOf = ({basis, read: {data, failure}}: Ranking) => {
   if (data) {
-    return data.length > 0 ? 'ranked' : 'unranked';
+    return data.length > 0 ? (`ranked.${basis}` as const) : 'unranked';
   }
   return failure ? 'rankingFailed' : 'rankingLoading';
 };

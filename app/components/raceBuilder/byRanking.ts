@@ -1,19 +1,14 @@
 import type {Camel, RankedCamel} from '@midmar/core';
-import {sort} from 'd3-array';
+import {index, sort} from 'd3-array';
+import {placingsOf} from '../ranking/placings';
 
-/** Each ranked camel's place and best time, by its id. */
-export const ranksOf = (ranking: RankedCamel[] = []) =>
-  new Map(
-    ranking.map(({camelId, best}, index) => [
-      camelId,
-      {place: index + 1, timeS: best.timeS},
-    ]),
-  );
-
-/** Fastest first. Of those with no time, the ones that have a device lead. */
-export const byRanking = (camels: Camel[], ranks: ReturnType<typeof ranksOf>) =>
-  sort(
+/** Fastest first, placed as on Ranking. Of those with no time, the ones that have a device lead. */
+export const byRanking = (camels: Camel[], ranking: RankedCamel[] = []) => {
+  const placings = index(placingsOf(ranking, camels), each => each.camelId);
+  const ordered = sort(
     camels,
-    camel => ranks.get(camel.id)?.place ?? Infinity,
+    camel => placings.get(camel.id)?.best.timeS ?? Infinity,
     camel => camel.deviceId === null,
   );
+  return {ordered, placings};
+};

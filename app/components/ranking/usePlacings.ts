@@ -1,28 +1,26 @@
 import type {TimeBasis} from '@midmar/core';
 import {useMemo} from 'react';
-import {useAppSelector, useRanking} from '../../redux/hooks';
+import {useAppSelector} from '../../redux/hooks';
 import {selectCamels} from '../../redux/selectors';
 import {useCamelSearch} from '../../utils/useCamelSearch';
 import {placingsOf} from './placings';
+import {useRankingAt} from './useRankingAt';
 
-/** Unless a kind of time is chosen, it ranks by running time where any camel has one. */
+/** The ranking of the camels that match the filters. */
 export const usePlacings = (
   distanceM: number,
   chosen: TimeBasis | undefined,
 ) => {
   const search = useCamelSearch(useAppSelector(selectCamels));
-  const running = useRanking({distanceM, basis: 'running'});
-  const elapsed = useRanking({distanceM, basis: 'elapsed'});
-  const basis = chosen ?? (running.data?.length === 0 ? 'elapsed' : 'running');
-  const read = {running, elapsed}[basis];
+  const {basis, read, fromStart} = useRankingAt(distanceM, chosen);
 
   const placings = useMemo(
     () => placingsOf(read.data ?? [], search.matches),
     [read.data, search.matches],
   );
   const timedCount = useMemo(
-    () => placingsOf(elapsed.data ?? [], search.matches).length,
-    [elapsed.data, search.matches],
+    () => placingsOf(fromStart ?? [], search.matches).length,
+    [fromStart, search.matches],
   );
 
   return {

@@ -78,8 +78,11 @@ export default {
     choose: 'Choose camels',
     remove: 'Take {{name}} out',
     full: 'A round takes at most {{limit}} camels.',
-    ranked: 'Fastest first, by best running time at {{distance}}.',
-    unranked: 'No camel has a running time at {{distance}} yet.',
+    ranked: {
+      running: 'Fastest first, by best running time at {{distance}}.',
+      elapsed: 'Fastest first, by best time from Start at {{distance}}.',
+    },
+    unranked: 'No camel has a time at {{distance}} yet.',
     rankingFailed: 'The ranking could not be loaded, so camels are by name.',
     byName: 'Choose a distance to see who is fastest over it.',
     rankingLoading: 'Looking up the times at {{distance}}…',
