@@ -1,10 +1,11 @@
 import type {Camel} from '@midmar/core';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {palette, radius, shadows, space} from '../../assets/theme';
+import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
 import {useCamelClass} from '../../utils/useCamelWords';
 import CamelThumbnail from '../shared/CamelThumbnail';
+import {choiceCardStyle} from '../shared/choiceCardStyle';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
 import Txt from '../shared/Txt';
@@ -37,7 +38,7 @@ const CamelPickerRow = ({
   const camelClass = useCamelClass(camel);
   const chosen = isChosen?.(camel);
   return (
-    <View style={[styles.row, chosen && styles.chosen]}>
+    <View style={[choiceCardStyle(chosen), styles.row]}>
       <Touchable
         role={isChosen ? 'checkbox' : 'button'}
         aria-checked={chosen}
@@ -62,16 +63,7 @@ const CamelPickerRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 2,
-    borderColor: palette.white,
-    borderRadius: radius.card,
-    backgroundColor: palette.white,
-    boxShadow: shadows.card,
-  },
-  chosen: {borderColor: palette.teal},
+  row: {flexDirection: 'row', alignItems: 'center'},
   target: {
     flex: 1,
     flexDirection: 'row',

@@ -2,12 +2,12 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {palette, space} from '../../assets/theme';
+import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
 import {useCamelClass} from '../../utils/useCamelWords';
 import PaceFigures from '../camelDetail/PaceFigures';
 import CamelThumbnail from '../shared/CamelThumbnail';
-import Card from '../shared/Card';
+import {choiceCardStyle} from '../shared/choiceCardStyle';
 import Icon from '../shared/Icon';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
@@ -35,39 +35,38 @@ const PlacingCard = ({
       role="checkbox"
       aria-checked={chosen}
       disabled={disabled}
-      onPress={onPress}>
-      <Card style={[styles.card, chosen && styles.chosen]}>
-        <Row>
-          <View style={styles.place}>
-            <Txt variant="heading">{place}</Txt>
-            <Icon
-              icon={chosen ? CircleCheck : Circle}
-              color={chosen ? 'teal' : 'outline'}
-            />
+      onPress={onPress}
+      style={[choiceCardStyle(chosen), styles.card]}>
+      <Row>
+        <View style={styles.place}>
+          <Txt variant="heading">{place}</Txt>
+          <Icon
+            icon={chosen ? CircleCheck : Circle}
+            color={chosen ? 'teal' : 'outline'}
+          />
+        </View>
+        <CamelThumbnail camel={camel} />
+        <Row wrap style={styles.headline}>
+          <View style={styles.words}>
+            <Txt weight="bold">{camel.name}</Txt>
+            <Txt variant="detail" color="muted">
+              {useCamelClass(camel)}
+            </Txt>
           </View>
-          <CamelThumbnail camel={camel} />
-          <Row wrap style={styles.headline}>
-            <View style={styles.words}>
-              <Txt weight="bold">{camel.name}</Txt>
-              <Txt variant="detail" color="muted">
-                {useCamelClass(camel)}
-              </Txt>
-            </View>
-            <View style={styles.time}>
-              <Txt variant="title">{format.raceTime(best.timeS)}</Txt>
-              <Txt
-                variant="caption"
-                weight="semiBold"
-                color={gapS > 0 ? 'muted' : 'teal'}>
-                {gapS > 0
-                  ? `+${format.seconds(gapS)}`
-                  : t('form.ranking.fastest')}
-              </Txt>
-            </View>
-          </Row>
+          <View style={styles.time}>
+            <Txt variant="title">{format.raceTime(best.timeS)}</Txt>
+            <Txt
+              variant="caption"
+              weight="semiBold"
+              color={gapS > 0 ? 'muted' : 'teal'}>
+              {gapS > 0
+                ? t('results.behind', {time: format.seconds(gapS)})
+                : t('form.ranking.fastest')}
+            </Txt>
+          </View>
         </Row>
-        <PaceFigures {...placing} />
-      </Card>
+      </Row>
+      <PaceFigures {...placing} />
     </Touchable>
   );
 };
@@ -77,10 +76,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
     paddingBottom: space.sm,
-    borderWidth: 2,
-    borderColor: palette.white,
   },
-  chosen: {borderColor: palette.teal},
   place: {alignItems: 'center'},
   headline: {flex: 1},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 110},

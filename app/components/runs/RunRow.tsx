@@ -3,8 +3,9 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {palette, radius, shadows, space} from '../../assets/theme';
+import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
+import {choiceCardStyle} from '../shared/choiceCardStyle';
 import Icon from '../shared/Icon';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
@@ -40,7 +41,7 @@ const RunRow = ({
       aria-checked={chosen}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.card, chosen && styles.chosen]}>
+      style={[choiceCardStyle(chosen), styles.card]}>
       {chosen !== undefined && (
         <Icon
           icon={chosen ? CircleCheck : Circle}
@@ -90,13 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
-    borderWidth: 2,
-    borderColor: palette.white,
-    borderRadius: radius.card,
-    backgroundColor: palette.white,
-    boxShadow: shadows.card,
   },
-  chosen: {borderColor: palette.teal},
   content: {flex: 1, gap: 2},
   top: {alignItems: 'flex-start'},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
