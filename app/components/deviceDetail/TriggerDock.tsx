@@ -1,9 +1,9 @@
-import type {Device, DeviceCommand} from '@midmar/core';
+import {whipWaitS, type Device, type DeviceCommand} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palette} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
-import type {Failure} from '../../models/failure';
+import type {FailureCode} from '../../models/failure';
 import {useFailureText} from '../../utils/useFailureText';
 import {useServerNow} from '../../utils/useServerNow';
 import Button from '../shared/Button';
@@ -12,7 +12,6 @@ import Row from '../shared/Row';
 import Txt from '../shared/Txt';
 import CommandPill from './CommandPill';
 import {useCommander} from './useCommander';
-import {whipWaitS} from './whipWait';
 
 interface TriggerDockProps {
   device: Device;
@@ -20,8 +19,13 @@ interface TriggerDockProps {
   latest: DeviceCommand | undefined;
 }
 
-/** The request may have arrived although its reply did not. */
-const isInDoubt = ({code}: Failure) => code === 'offline' || code === 'timeout';
+/** The server may have stored the trigger before the link or its database failed. */
+const IN_DOUBT: FailureCode[] = [
+  'offline',
+  'timeout',
+  'unavailable',
+  'internal',
+];
 
 const TriggerDock = ({device, latest}: TriggerDockProps) => {
   const {t} = useTranslation();
@@ -29,10 +33,10 @@ const TriggerDock = ({device, latest}: TriggerDockProps) => {
   const textOf = useFailureText();
   const now = useServerNow();
   const {send, command, offline, busy} = useCommander(device.id);
-  const {whipLevel = 0, whipIntervalS = 0} = device.settings;
+  const {whipLevel = 0} = device.settings;
   const waitS = Math.max(
-    whipWaitS(command, whipIntervalS, now),
-    whipWaitS(latest, whipIntervalS, now),
+    whipWaitS(command, device.settings, now),
+    whipWaitS(latest, device.settings, now),
   );
   const held = offline || waitS > 0;
   const onTrigger = () => send.run('trigger');
@@ -83,7 +87,7 @@ const TriggerDock = ({device, latest}: TriggerDockProps) => {
             color="red"
             role="alert"
             maxFontSizeMultiplier={1.2}>
-            {isInDoubt(send.failure)
+            {IN_DOUBT.includes(send.failure.code)
               ? t('devices.trigger.unknown')
               : textOf(send.failure)}
           </Txt>

@@ -1,5 +1,9 @@
-import type {CommandKind} from '../contract/commands.ts';
-import type {DeviceSettings, DeviceType} from '../contract/devices.ts';
+import type {CommandFailure, CommandKind} from '../contract/commands.ts';
+import {
+  SETTING_RANGES,
+  type DeviceSettings,
+  type DeviceType,
+} from '../contract/devices.ts';
 
 const ONLINE_WITHIN_MS = 30_000;
 export const LOW_BATTERY_PCT = 20;
@@ -24,3 +28,32 @@ export const isOnline = (lastSeenAt: number | null, now: number): boolean =>
 
 export const isBatteryLow = (batteryPct: number | null): boolean =>
   batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+
+interface Trigger {
+  createdAt: Date | string;
+  expiresAt: Date | string;
+  ackAt: Date | string | null;
+  failure: CommandFailure | null;
+}
+
+const msOf = (when: Date | string) => new Date(when).getTime();
+
+/**
+ * Whole seconds until another trigger is allowed. The interval runs from the last
+ * moment at which this one can have struck, or from its creation if it never left.
+ */
+export const whipWaitS = (
+  last: Trigger | null | undefined,
+  {whipIntervalS = SETTING_RANGES.whipIntervalS[1]}: DeviceSettings,
+  now: number,
+): number => {
+  if (!last) {
+    return 0;
+  }
+  const {failure, createdAt, expiresAt, ackAt} = last;
+  const restsFrom =
+    failure === 'not_delivered'
+      ? msOf(createdAt)
+      : Math.min(msOf(ackAt ?? expiresAt), msOf(expiresAt));
+  return Math.max(0, Math.ceil((restsFrom - now) / 1000 + whipIntervalS));
+};

@@ -67,15 +67,3 @@ export const contradicts = (newer: CommandRow, older: CommandRow): boolean =>
   newer.kind === 'applySettings'
     ? older.kind === newer.kind && !isEqual(older.payload, newer.payload)
     : older.kind === OPPOSITES[newer.kind];
-
-/**
- * When the whip interval starts to run: the last moment at which this trigger
- * can have struck or can still strike, or its creation if it never left.
- */
-export const whipRestsFrom = (trigger: CommandRow, now: number): number =>
-  asOf(trigger, now).failure === 'not_delivered'
-    ? trigger.createdAt.getTime()
-    : Math.min(
-        trigger.answeredAt?.getTime() ?? Infinity,
-        trigger.expiresAt.getTime(),
-      );

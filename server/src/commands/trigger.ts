@@ -1,7 +1,7 @@
-import {Refusal, SETTING_RANGES, type DeviceSettings} from '@midmar/core';
+import {Refusal, whipWaitS, type DeviceSettings} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
 import type {DeviceEntity} from '../devices/device.entity.ts';
-import {whipRestsFrom} from './command-life.ts';
+import {asOf} from './command-life.ts';
 import {CommandEntity, type CommandRow} from './command.entity.ts';
 
 /** The intensity last asked for. A level that came with the trigger can lower it, and never raise it. */
@@ -30,11 +30,12 @@ export const holdToWhipInterval = async (
     where: {deviceId: id, kind: 'trigger'},
     order: {seq: 'DESC'},
   });
-  const {whipIntervalS = SETTING_RANGES.whipIntervalS[1]} = settings;
-  const waitS = last
-    ? (whipRestsFrom(last, now) - now) / 1000 + whipIntervalS
-    : 0;
+  const waitS = whipWaitS(
+    last && {...asOf(last, now), ackAt: last.answeredAt},
+    settings,
+    now,
+  );
   if (waitS > 0) {
-    throw new Refusal('trigger_too_soon', {retryAfterS: Math.ceil(waitS)});
+    throw new Refusal('trigger_too_soon', {retryAfterS: waitS});
   }
 };

@@ -1,5 +1,7 @@
-import {whipWaitS} from '../../components/deviceDetail/whipWait';
+import {expect, test} from 'vitest';
+import {whipWaitS} from '../src/index.ts';
 
+const settings = {whipIntervalS: 10};
 const at = seconds => new Date(seconds * 1000).toISOString();
 const trigger = outcome => ({
   createdAt: at(0),
@@ -15,12 +17,12 @@ test.each([
   ['its expiry, if it may have fired', {failure: 'may_have_fired'}, 9],
   ['its creation, if it never left', {failure: 'not_delivered'}, 6],
 ])('the whip interval runs from %s', (_, outcome, waitS) => {
-  expect(whipWaitS(trigger(outcome), 10, 4000)).toBe(waitS);
+  expect(whipWaitS(trigger(outcome), settings, 4000)).toBe(waitS);
 });
 
 test('the wait is rounded up, and ends with the interval', () => {
   const last = trigger({ackAt: at(1)});
-  expect(whipWaitS(last, 10, 10_999)).toBe(1);
-  expect(whipWaitS(last, 10, 11_000)).toBe(0);
-  expect(whipWaitS(undefined, 10, 0)).toBe(0);
+  expect(whipWaitS(last, settings, 10_999)).toBe(1);
+  expect(whipWaitS(last, settings, 11_000)).toBe(0);
+  expect(whipWaitS(undefined, settings, 0)).toBe(0);
 });
