@@ -6,16 +6,14 @@ import {useFormat} from '../../context/FormatContext';
 import {renameDevice} from '../../redux/actions/devices';
 import {useAppDispatch} from '../../redux/hooks';
 import {useSeenText} from '../devices/useSeenText';
+import FieldSheet from '../shared/FieldSheet';
 import IconButton from '../shared/IconButton';
-import RenameSheet from '../shared/RenameSheet';
 import Screen from '../shared/Screen';
 
 interface DeviceFrameProps {
   device: Device;
   children: ReactNode;
 }
-
-const nameSchema = deviceChangesSchema.pick({displayName: true});
 
 /** The header, apart from the body so that its ticking redraws nothing else. */
 const DeviceFrame = ({device, children}: DeviceFrameProps) => {
@@ -44,14 +42,12 @@ const DeviceFrame = ({device, children}: DeviceFrameProps) => {
       }>
       {children}
       {renaming && (
-        <RenameSheet
+        <FieldSheet
           title={t('devices.detail.rename')}
           label={t('devices.detail.name')}
-          name={device.displayName}
-          schema={nameSchema}
-          onRename={({displayName = ''}) =>
-            dispatch(renameDevice(id, displayName))
-          }
+          value={device.displayName}
+          schema={deviceChangesSchema.shape.displayName.unwrap()}
+          onSave={displayName => dispatch(renameDevice(id, displayName))}
           onClose={() => setRenaming(false)}
         />
       )}

@@ -2,10 +2,11 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../assets/theme';
+import {palette, radius, space, TOUCH_DP} from '../../assets/theme';
 import IconButton from '../shared/IconButton';
 import ListRow from '../shared/ListRow';
 import Row from '../shared/Row';
+import Touchable from '../shared/Touchable';
 import Txt from '../shared/Txt';
 
 interface StepperProps {
@@ -14,9 +15,10 @@ interface StepperProps {
   value: number;
   /** The value as it is written. */
   text: string;
-  /** Rising. The value need not be one of them. */
-  steps: number[];
+  range: readonly [lowest: number, highest: number];
   onChange: (value: number) => void;
+  /** Makes the value a button, for a range too long to step through. */
+  onType?: () => void;
 }
 
 const Stepper = ({
@@ -24,12 +26,16 @@ const Stepper = ({
   detail,
   value,
   text,
-  steps,
+  range: [lowest, highest],
   onChange,
+  onType,
 }: StepperProps) => {
   const {t} = useTranslation();
-  const lower = steps.filter(step => step < value).at(-1) ?? value;
-  const higher = steps.find(step => step > value) ?? value;
+  const figure = (
+    <Txt variant="heading" centered aria-live="polite" style={styles.value}>
+      {text}
+    </Txt>
+  );
   return (
     <Row wrap style={styles.line}>
       <View style={styles.words}>
@@ -40,18 +46,25 @@ const Stepper = ({
           icon={CircleMinus}
           size={32}
           label={t('devices.settings.lower', {setting: title})}
-          disabled={lower === value}
-          onPress={() => onChange(lower)}
+          disabled={value <= lowest}
+          onPress={() => onChange(value - 1)}
         />
-        <Txt variant="heading" centered aria-live="polite" style={styles.value}>
-          {text}
-        </Txt>
+        {onType ? (
+          <Touchable
+            aria-label={`${title}: ${text}`}
+            onPress={onType}
+            style={styles.field}>
+            {figure}
+          </Touchable>
+        ) : (
+          figure
+        )}
         <IconButton
           icon={CirclePlus}
           size={32}
           label={t('devices.settings.raise', {setting: title})}
-          disabled={higher === value}
-          onPress={() => onChange(higher)}
+          disabled={value >= highest}
+          onPress={() => onChange(value + 1)}
         />
       </Row>
     </Row>
@@ -60,8 +73,13 @@ const Stepper = ({
 
 const styles = StyleSheet.create({
   line: {justifyContent: 'flex-end', marginEnd: -space.sm},
-  words: {flexGrow: 1, flexBasis: 130},
-  value: {minWidth: 44},
+  words: {flexGrow: 1, flexBasis: 96},
+  value: {minWidth: TOUCH_DP, paddingHorizontal: space.xs},
+  field: {
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: palette.well,
+  },
 });
 
 export default Stepper;

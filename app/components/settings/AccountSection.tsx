@@ -14,9 +14,9 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectRefusedEdits, selectUnsentCount} from '../../redux/selectors';
 import Card from '../shared/Card';
 import ConfirmSheet from '../shared/ConfirmSheet';
+import FieldSheet from '../shared/FieldSheet';
 import ListRow from '../shared/ListRow';
 import Pill from '../shared/Pill';
-import RenameSheet from '../shared/RenameSheet';
 import SectionTitle from '../shared/SectionTitle';
 
 interface AccountSectionProps {
@@ -74,12 +74,12 @@ const AccountSection = ({user}: AccountSectionProps) => {
         />
       </Card>
       {sheet === 'rename' && (
-        <RenameSheet
+        <FieldSheet
           title={t('account.rename')}
           label={t('account.displayName')}
-          name={user.displayName}
-          schema={userChangesSchema}
-          onRename={changes => dispatch(updatePreferences(changes))}
+          value={user.displayName}
+          schema={userChangesSchema.shape.displayName.unwrap()}
+          onSave={displayName => dispatch(updatePreferences({displayName}))}
           onClose={onClose}
         />
       )}

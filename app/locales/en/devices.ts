@@ -82,6 +82,9 @@ export default {
     title: 'Settings',
     slowInterval:
       'At 10 s, times and splits are less exact. Use 1 or 2 s for a race.',
+    seconds: 'Time in seconds',
+    whipIntervalHint:
+      'The least time between two triggers, from {{least}} to {{most}} s. The whip never repeats by itself.',
     lower: 'Lower: {{setting}}',
     raise: 'Raise: {{setting}}',
     held: 'Device still has: {{value}}',
@@ -99,7 +102,7 @@ export default {
     level: 'Strikes once, at intensity {{level}}.',
     noStrike: 'At intensity 0 the whip does not strike.',
     wait: 'Next trigger in {{span}}',
-    unknown: 'No answer came from the server, so the whip may have fired.',
+    unknown: 'The server did not confirm it, but the whip may have fired.',
   },
   commands: {
     recent: 'Recent commands',
