@@ -17,7 +17,7 @@ import {
 import type {ScreenProps} from '../navigation/routes';
 import {changePassword} from '../redux/actions/session';
 import {useAppDispatch} from '../redux/hooks';
-import {useSchemaForm} from '../utils/useSchemaForm';
+import {nextKeyTo, useSchemaForm} from '../utils/useSchemaForm';
 
 const ChangePasswordScreen = ({navigation}: ScreenProps<'ChangePassword'>) => {
   const {t} = useTranslation();
@@ -51,6 +51,7 @@ const ChangePasswordScreen = ({navigation}: ScreenProps<'ChangePassword'>) => {
               control={form.control}
               name="currentPassword"
               label={t('account.changePassword.current')}
+              {...nextKeyTo(form, 'newPassword')}
               {...passwordInput}
             />
             <FormField

@@ -13,7 +13,7 @@ import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
 import {register} from '../redux/actions/session';
 import {useAppDispatch} from '../redux/hooks';
-import {useSchemaForm} from '../utils/useSchemaForm';
+import {nextKeyTo, useSchemaForm} from '../utils/useSchemaForm';
 
 const RegisterScreen = ({route}: ScreenProps<'Register'>) => {
   const {t} = useTranslation();
@@ -36,11 +36,13 @@ const RegisterScreen = ({route}: ScreenProps<'Register'>) => {
             name="displayName"
             label={t('account.register.name')}
             autoComplete="name"
+            {...nextKeyTo(form, 'email')}
           />
           <FormField
             control={form.control}
             name="email"
             label={t('account.email')}
+            {...nextKeyTo(form, 'password')}
             {...emailInput}
           />
           <FormField

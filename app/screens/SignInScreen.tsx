@@ -20,7 +20,7 @@ import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
 import {chooseLanguage, signIn} from '../redux/actions/session';
 import {useAppDispatch} from '../redux/hooks';
-import {useSchemaForm} from '../utils/useSchemaForm';
+import {nextKeyTo, useSchemaForm} from '../utils/useSchemaForm';
 
 const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
   const {t} = useTranslation();
@@ -64,9 +64,7 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
             control={form.control}
             name="email"
             label={t('account.email')}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
+            {...nextKeyTo(form, 'password')}
             {...emailInput}
           />
           <FormField

@@ -4,7 +4,9 @@ import {
   type DefaultValues,
   type FieldError,
   type FieldErrors,
+  type FieldPath,
   type FieldValues,
+  type UseFormSetFocus,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
@@ -56,3 +58,14 @@ export const useSchemaForm = <Typed extends FieldValues, Clean>(
   const submit = useAction(() => form.handleSubmit(onValid)());
   return {form, submit};
 };
+
+/** A field's props that make the keyboard's Next key lead to the named one. */
+export const nextKeyTo = <Typed extends FieldValues>(
+  {setFocus}: {setFocus: UseFormSetFocus<Typed>},
+  name: FieldPath<NoInfer<Typed>>,
+) =>
+  ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(name),
+  }) as const;

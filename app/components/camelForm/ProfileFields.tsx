@@ -3,6 +3,7 @@ import {useController, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {input} from 'zod';
 import {useThisYear} from '../../utils/useCamelWords';
+import {nextKeyTo} from '../../utils/useSchemaForm';
 import {useSexChoices} from '../camels/useSexChoices';
 import Card from '../shared/Card';
 import FormField from '../shared/FormField';
@@ -22,7 +23,8 @@ const AS_CODE = {
   leftToRight: true,
 } as const;
 
-const ProfileFields = ({form: {control, setFocus}}: ProfileFieldsProps) => {
+const ProfileFields = ({form}: ProfileFieldsProps) => {
+  const {control} = form;
   const {t} = useTranslation();
   const thisYear = useThisYear();
   const sexes = useSexChoices();
@@ -38,12 +40,7 @@ const ProfileFields = ({form: {control, setFocus}}: ProfileFieldsProps) => {
     control,
     name,
     label: t(`edits.fields.${name}`),
-    ...(next &&
-      ({
-        enterKeyHint: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing: () => setFocus(next),
-      } as const)),
+    ...(next && nextKeyTo(form, next)),
   });
 
   return (

@@ -7,7 +7,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import {useTranslation} from 'react-i18next';
 import {resetPassword} from '../../redux/actions/session';
 import {useAppDispatch} from '../../redux/hooks';
-import {useSchemaForm} from '../../utils/useSchemaForm';
+import {nextKeyTo, useSchemaForm} from '../../utils/useSchemaForm';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
 import FormField from '../shared/FormField';
@@ -43,6 +43,7 @@ const ResetCodeForm = ({email, onAskAgain}: ResetCodeFormProps) => {
         inputMode="numeric"
         autoComplete="one-time-code"
         leftToRight
+        {...nextKeyTo(form, 'password')}
       />
       <FormField
         control={form.control}
