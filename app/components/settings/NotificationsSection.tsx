@@ -1,4 +1,5 @@
 import type {User, UserChanges} from '@midmar/core';
+import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {useTranslation} from 'react-i18next';
 import {usePermission} from '../../utils/usePermission';
@@ -22,13 +23,14 @@ const TOGGLES = [
 const NotificationsSection = ({user, onChange}: NotificationsSectionProps) => {
   const {t} = useTranslation();
   const permission = usePermission('notifications');
+  const state = permission.status === 'askable' ? 'ask' : 'off';
   return (
     <>
       <SectionTitle title={t('settings.notifications.title')} />
       <PermissionCard
-        icon={BellOff}
-        title={t('settings.notifications.off')}
-        reason={t('settings.notifications.offReason')}
+        icon={state === 'ask' ? Bell : BellOff}
+        title={t(`settings.notifications.${state}`)}
+        reason={t(`settings.notifications.${state}Reason`)}
         permission={permission}
       />
       <Card>

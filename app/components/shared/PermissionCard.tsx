@@ -28,22 +28,16 @@ const PermissionCard = ({
   if (status === null || status === 'granted') {
     return null;
   }
+  const askable = status === 'askable';
+  const {ground} = tones[askable ? 'good' : 'warning'];
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, {backgroundColor: ground}]}>
       <ListRow icon={icon} title={title} detail={reason} />
-      {status === 'askable' ? (
-        <Button
-          kind="outline"
-          title={t('common.permission.allow')}
-          onPress={() => void request()}
-        />
-      ) : (
-        <Button
-          kind="outline"
-          title={t('common.permission.openSettings')}
-          onPress={() => void permissions.openSettings()}
-        />
-      )}
+      <Button
+        kind="outline"
+        title={t(`common.permission.${askable ? 'allow' : 'openSettings'}`)}
+        onPress={() => void (askable ? request() : permissions.openSettings())}
+      />
     </View>
   );
 };
@@ -53,7 +47,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
     borderRadius: radius.card,
-    backgroundColor: tones.warning.ground,
   },
 });
 

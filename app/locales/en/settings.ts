@@ -6,6 +6,9 @@ export default {
     notifyRoundStart: 'When a round starts',
     notifyRoundEnd: 'When a round ends',
     notifyLowBattery: 'When a battery runs low',
+    ask: 'Know when a round starts',
+    askReason:
+      'Midmar needs your permission to show notifications on this phone.',
     off: 'Notifications are off',
     offReason:
       'This phone does not let Midmar show notifications, so you will not be told when a round starts or ends.',
