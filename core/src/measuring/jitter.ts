@@ -6,7 +6,7 @@ const MIN_STEP_M = 2;
 /** No standing receiver strays this far, so beyond it the camel has moved. */
 const MAX_STRAY_M = 50;
 
-export type Jitter = 'standing' | 'under_2_m' | 'scatter';
+type Jitter = 'standing' | 'under_2_m' | 'scatter';
 
 export const reportsStanding = ({speedMs}: Fix): boolean =>
   (speedMs ?? Infinity) < MIN_SPEED_MS;

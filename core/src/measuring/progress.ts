@@ -5,7 +5,7 @@ import {
   secondsBetween,
   speedBetween,
 } from './fix.ts';
-import {type Footing, type Jitter, jitterOf} from './jitter.ts';
+import {type Footing, jitterOf} from './jitter.ts';
 import {type Approach, originOf} from './origin.ts';
 import type {MeasuredRound} from './round.ts';
 import {
@@ -40,7 +40,6 @@ export const NO_PROGRESS: Progress = {
 export interface Move {
   progress: Progress;
   points: TrailPoint[];
-  dropped?: Jitter | 'before_start' | 'after_end';
 }
 
 /** Cuts a step short at the finish line or the stopped clock, whichever comes first. */
@@ -80,7 +79,6 @@ const step = (
         speedMs: jitter === 'under_2_m' ? progress.speedMs : 0,
       },
       points: [],
-      dropped: jitter,
     };
   }
   const [point, stoppedBy] = cutShort(
@@ -96,11 +94,7 @@ const step = (
     round,
   );
   if (point.distanceM === counted.distanceM) {
-    return {
-      progress: {...progress, stoppedBy},
-      points: [],
-      dropped: 'after_end',
-    };
+    return {progress: {...progress, stoppedBy}, points: []};
   }
   const weight = Math.min(1, (fix.t - previous.t) / SPEED_SMOOTHING_MS);
   return {
@@ -129,18 +123,14 @@ export const moveTo = (
 ): Move => {
   if (fix.t < round.startedAt) {
     const speedMs = previous ? speedBetween(previous, fix) : null;
-    return {
-      progress: {...NO_PROGRESS, approach: {fix, speedMs}},
-      points: [],
-      dropped: 'before_start',
-    };
+    return {progress: {...NO_PROGRESS, approach: {fix, speedMs}}, points: []};
   }
   if (previous && isUnderWay(progress)) {
     return step(progress, previous, fix, round);
   }
   const origin = originOf(progress.approach, fix, round.startedAt);
   if (origin.t > (round.endedAt ?? Infinity)) {
-    return {progress, points: [], dropped: 'after_end'};
+    return {progress, points: []};
   }
   const begun = {...progress, counted: origin};
   const move =

@@ -4,8 +4,6 @@ import {type Move, moveTo, NO_PROGRESS, type Progress} from './progress.ts';
 import {isWithin, type MeasuredRound, measuredSpanOf} from './round.ts';
 import type {TrailPoint} from './trail.ts';
 
-type DropReason = NonNullable<Move['dropped']> | 'too_fast' | 'outvoted';
-
 interface Checkpoint {
   screening: Screening | null;
   progress: Progress;
@@ -32,18 +30,14 @@ export interface Trace {
   points: TrailPoint[];
   /** The fixes that passed screening, jitter included. */
   plausible: Fix[];
-  dropped: {t: number; reason: DropReason}[];
 }
 
 export const trailLengthOf = ({progress}: Checkpoint): number =>
   progress.counted ? progress.counted.trailIndex + 1 : 0;
 
-const record = (trace: Trace, {t}: Fix, {progress, points, dropped}: Move) => {
+const record = (trace: Trace, {progress, points}: Move) => {
   trace.measure.progress = progress;
   trace.points.push(...points);
-  if (dropped) {
-    trace.dropped.push({t, reason: dropped});
-  }
 };
 
 /** A doubtful fix that would finish the camel was held back. Confirmed, it does. */
@@ -53,22 +47,20 @@ const confirmDoubtful = (trace: Trace, round: MeasuredRound) => {
     const previous = beforeDoubt.screening?.last;
     const move = moveTo(beforeDoubt.progress, previous, screening.last, round);
     if (move.progress.stoppedBy === 'finish') {
-      record(trace, screening.last, move);
+      record(trace, move);
     }
     trace.measure.screening = {...screening, doubtful: false, rival: null};
     trace.measure.beforeDoubt = null;
   }
 };
 
-const forgetDoubtful = (trace: Trace, rival: Fix) => {
+const forgetDoubtful = (trace: Trace) => {
   const {beforeDoubt, screening} = trace.measure;
   if (beforeDoubt && screening) {
     const kept = trailLengthOf(beforeDoubt);
     trace.measure = {...trace.measure, ...beforeDoubt, beforeDoubt: null};
     trace.points = trace.points.filter(point => point.trailIndex < kept);
     trace.plausible.pop();
-    trace.dropped = trace.dropped.filter(({t}) => t !== rival.t);
-    trace.dropped.push({t: screening.last.t, reason: 'outvoted'});
   }
 };
 
@@ -85,7 +77,7 @@ const accept = (trace: Trace, screening: Screening, round: MeasuredRound) => {
   measure.screening = screening;
   trace.plausible.push(fix);
   if (!doubtful || move.progress.stoppedBy !== 'finish') {
-    record(trace, fix, move);
+    record(trace, move);
   }
 };
 
@@ -94,10 +86,9 @@ const judge = (trace: Trace, fix: Fix, round: MeasuredRound) => {
   switch (screened.verdict) {
     case 'too_fast':
       trace.measure.screening = screened.screening;
-      trace.dropped.push({t: fix.t, reason: 'too_fast'});
       break;
     case 'outvoted':
-      forgetDoubtful(trace, screened.rival);
+      forgetDoubtful(trace);
       judge(trace, screened.rival, round);
       judge(trace, fix, round);
       break;
@@ -114,12 +105,7 @@ const judgeAll = (
   round: MeasuredRound,
   from: Measure,
 ) => {
-  const trace: Trace = {
-    measure: {...from},
-    points: [],
-    plausible: [],
-    dropped: [],
-  };
+  const trace: Trace = {measure: {...from}, points: [], plausible: []};
   for (const fix of inTimeOrder(fixes)) {
     if (trace.measure.progress.stoppedBy && !trace.measure.beforeDoubt) {
       break;
