@@ -34,18 +34,22 @@ const MapScreen = () => {
   );
   const nearest = nearestOf(whereabouts);
 
+  const subtitleOf = () => {
+    const {status} = own.permission;
+    if (nearest?.distanceM != null) {
+      const distance = format.roughDistance(nearest.distanceM);
+      return t('map.nearest', {name: nearest.camel.name, distance});
+    }
+    return whereabouts.length > 0 && status && status !== 'granted'
+      ? t('map.access.off')
+      : undefined;
+  };
+
   return (
     <Screen
       icon={TAB_ICONS.Map}
       title={t('common.tabs.Map')}
-      subtitle={
-        nearest?.distanceM == null
-          ? undefined
-          : t('map.nearest', {
-              name: nearest.camel.name,
-              distance: format.roughDistance(nearest.distanceM),
-            })
-      }>
+      subtitle={subtitleOf()}>
       {whereabouts.length > 0 ? (
         <StableMap whereabouts={whereabouts} own={own} />
       ) : (

@@ -40,9 +40,14 @@ export interface MapViewProps {
   camera: MapCamera | null;
   /** Height at the bottom that a sheet or card covers. */
   bottomInsetDp?: number;
+  /** Widths at the sides that buttons cover. */
+  leftInsetDp?: number;
+  rightInsetDp?: number;
   satellite?: boolean;
   accessibilityLabel: string;
   onMarkerPress?: (id: string) => void;
   /** The user panned or zoomed. */
   onGesture?: () => void;
+  /** The map came to rest at this scale. */
+  onScale?: (metresPerDp: number) => void;
 }

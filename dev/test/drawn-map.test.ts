@@ -11,14 +11,17 @@ const pixelOf = (place, {x, y, pxPerM}) => [
 ];
 
 test('the camera’s box fills what the bottom inset leaves, with north up', () => {
-  const viewpoint = fitted(box, size, 300);
+  const viewpoint = fitted(box, size, {bottom: 300});
 
   expect(pixelOf(box.northEast, viewpoint)).toEqual([284, 32]);
   expect(pixelOf(box.southWest, viewpoint)).toEqual([116, 368]);
 });
 
 test('zooming keeps the place under the pointer still', () => {
-  const viewpoint = zoomed(fitted(box, size, 300), 2, {x: 0, y: 32 - 350});
+  const viewpoint = zoomed(fitted(box, size, {bottom: 300}), 2, {
+    x: 0,
+    y: 32 - 350,
+  });
 
   expect(pixelOf(box.northEast, viewpoint)[1]).toBe(32);
   expect(pixelOf(box.southWest, viewpoint)[1]).toBe(32 + 2 * 336);

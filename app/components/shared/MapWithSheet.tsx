@@ -2,6 +2,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette, space, TOUCH_DP} from '../../assets/theme';
+import {useFormat} from '../../context/FormatContext';
 import {useServices} from '../../context/ServicesContext';
 import type {MapViewProps} from '../../services/map';
 import PinnedFooter from './PinnedFooter';
@@ -9,7 +10,7 @@ import type {SheetStop} from './SheetHandle';
 import SlidingSheet from './SlidingSheet';
 
 interface MapWithSheetProps {
-  map: Omit<MapViewProps, 'bottomInsetDp'>;
+  map: Omit<MapViewProps, `${string}InsetDp`>;
   /** Floating `IconButton`s, in the map's top corner. */
   controls?: ReactNode;
   /** Fills the sheet: a list or a scroll view. */
@@ -18,8 +19,8 @@ interface MapWithSheetProps {
   footer?: ReactNode;
   /** How much of the map the sheet covers at first, from 0 to 1. */
   restingShare?: number;
-  /** Leaves the sheet's place to a card. */
-  sheetHidden?: boolean;
+  /** Hides the sheet for a card that covers this much of the map. */
+  cardDp?: number;
 }
 
 const LOWERED_DP = 112;
@@ -31,7 +32,7 @@ const MapWithSheet = ({
   children,
   footer,
   restingShare = 0.56,
-  sheetHidden,
+  cardDp,
 }: MapWithSheetProps) => {
   const {MapView} = useServices();
   const {bottom} = useSafeAreaInsets();
@@ -44,7 +45,12 @@ const MapWithSheet = ({
     resting: restingDp,
     raised: Math.max(roomDp - TOUCH_DP / 2, restingDp),
   };
-  const bottomInsetDp = Math.min(heightsDp[stop], restingDp);
+  const bottomInsetDp = cardDp ?? Math.min(heightsDp[stop], restingDp);
+  const controlsDp = controls ? TOUCH_DP : 0;
+  const sideInset =
+    useFormat().direction === 'rtl'
+      ? {leftInsetDp: controlsDp}
+      : {rightInsetDp: controlsDp};
   // A new camera makes the map fit what the sheet now leaves in view.
   const view = useMemo(
     () => ({camera: camera && {...camera}, bottomInsetDp}),
@@ -59,9 +65,9 @@ const MapWithSheet = ({
           // A screen that is out of sight has no size, and keeps its last.
           setRoomDp(last => layout.height || last)
         }>
-        <MapView {...map} {...view} />
+        <MapView {...map} {...view} {...sideInset} />
         {stop !== 'raised' && <View style={styles.controls}>{controls}</View>}
-        {!sheetHidden && (
+        {cardDp === undefined && (
           <SlidingSheet heightsDp={heightsDp} stop={stop} onStop={setStop}>
             {children}
           </SlidingSheet>

@@ -16,6 +16,7 @@ export interface SheetProps {
   children: ReactNode;
   /** Leaves what is behind it in full view and in reach, as a card over a map does. */
   seeThrough?: boolean;
+  onHeight?: (heightDp: number) => void;
 }
 
 const SLIDE = {timing: {duration: 200}};
@@ -25,6 +26,7 @@ const SheetPanel = ({
   onClose,
   children,
   seeThrough = false,
+  onHeight,
 }: SheetProps) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
@@ -55,6 +57,7 @@ const SheetPanel = ({
         role="dialog"
         aria-modal={!seeThrough}
         aria-label={title}
+        onLayout={({nativeEvent: {layout}}) => onHeight?.(layout.height)}
         style={[styles.content, {paddingBottom: bottom + space.lg}]}>
         <Row style={styles.top}>
           <Txt variant="title" role="heading" style={styles.title}>

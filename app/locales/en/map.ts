@@ -9,6 +9,7 @@ export default {
   satellite: 'Satellite view',
   standard: 'Map view',
   showAll: 'Show all',
+  here: '{{camels}} here',
   openCamel: 'Open camel',
   empty: {
     title: 'No camels on the map',
@@ -26,6 +27,7 @@ export default {
       'The phone cannot find its position. Check that location is switched on.',
   },
   access: {
+    off: 'No routes without location access',
     title: 'Location access is needed',
     reason:
       'Without it the map shows only your camels, and cannot draw a route from where you are.',

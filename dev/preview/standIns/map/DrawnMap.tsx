@@ -1,6 +1,7 @@
 import {
   type CSSProperties,
   type PointerEvent,
+  useEffect,
   useRef,
   type WheelEvent,
 } from 'react';
@@ -21,20 +22,30 @@ const DrawnMap = ({
   markers,
   lines,
   camera,
-  bottomInsetDp = 0,
+  bottomInsetDp: bottom,
+  leftInsetDp: left,
+  rightInsetDp: right,
   satellite,
   accessibilityLabel,
   onMarkerPress,
   onGesture,
+  onScale,
 }: MapViewProps) => {
   const element = useRef<HTMLDivElement>(null);
   const grip = useRef<Point | null>(null);
   const tiles = usePhoneSettings(settings => settings.mapTiles);
-  const {viewpoint, animated, move} = useViewpoint(
-    element,
-    camera,
-    bottomInsetDp,
-  );
+  const {viewpoint, animated, move} = useViewpoint(element, camera, {
+    bottom,
+    left,
+    right,
+  });
+  const metresPerPx = viewpoint && 1 / viewpoint.pxPerM;
+
+  useEffect(() => {
+    if (metresPerPx) {
+      onScale?.(metresPerPx);
+    }
+  }, [metresPerPx, onScale]);
 
   const onDrag = (event: PointerEvent) => {
     const {clientX: x, clientY: y, currentTarget: map, pointerId} = event;
@@ -65,7 +76,7 @@ const DrawnMap = ({
   const style = {
     '--centre-x': viewpoint?.x,
     '--centre-y': viewpoint?.y,
-    '--m-per-px': viewpoint && 1 / viewpoint.pxPerM,
+    '--m-per-px': metresPerPx,
     transitionProperty: animated ? undefined : 'none',
   } as CSSProperties;
 

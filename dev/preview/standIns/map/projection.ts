@@ -18,6 +18,9 @@ export interface Size {
   height: number;
 }
 
+/** The pixels along the map's edges that something covers. */
+export type Insets = Partial<Record<'bottom' | 'left' | 'right', number>>;
+
 const RADIANS = Math.PI / 180;
 const RADIUS_M = 6_371_000 * Math.cos(START_LINE.lat * RADIANS);
 const EDGE_PX = 32;
@@ -36,24 +39,24 @@ export const svgPointsOf = (places: LatLng[]) =>
     .map(({x, y}) => `${x.toFixed(1)},${y.toFixed(1)}`)
     .join(' ');
 
-/** Centres the box in the part of the map that the bottom inset leaves in sight. */
+/** Centres the box in the part of the map that the insets leave in sight. */
 export const fitted = (
   box: Pick<MapCamera, 'southWest' | 'northEast'>,
   {width, height}: Size,
-  bottomInsetPx: number,
+  {bottom = 0, left = 0, right = 0}: Insets,
 ): Viewpoint => {
   const low = project(box.southWest);
   const high = project(box.northEast);
   const room = (px: number) => Math.max(px - 2 * EDGE_PX, EDGE_PX);
   const pxPerM = withinZoom(
     Math.min(
-      room(width) / (high.x - low.x),
-      room(height - bottomInsetPx) / (low.y - high.y),
+      room(width - left - right) / (high.x - low.x),
+      room(height - bottom) / (low.y - high.y),
     ),
   );
   return {
-    x: (low.x + high.x) / 2,
-    y: (low.y + high.y + bottomInsetPx / pxPerM) / 2,
+    x: (low.x + high.x + (right - left) / pxPerM) / 2,
+    y: (low.y + high.y + bottom / pxPerM) / 2,
     pxPerM,
   };
 };

@@ -1,7 +1,7 @@
 import {type RefObject, useLayoutEffect, useState} from 'react';
 import type {MapCamera} from '../../../../app/services/map';
 import {shifted, START_LINE} from '../../../simulator/oval.ts';
-import {fitted, type Size, type Viewpoint} from './projection';
+import {fitted, type Insets, type Size, type Viewpoint} from './projection';
 
 const WHOLE_OVAL: MapCamera = {
   southWest: shifted(START_LINE, -650, -150),
@@ -30,7 +30,7 @@ const useSize = (element: RefObject<HTMLElement | null>) => {
 export const useViewpoint = (
   element: RefObject<HTMLElement | null>,
   camera: MapCamera | null,
-  bottomInsetPx: number,
+  insets: Insets,
 ) => {
   const size = useSize(element);
   const [latest, setLatest] = useState(camera ?? WHOLE_OVAL);
@@ -45,7 +45,7 @@ export const useViewpoint = (
     }
   }
 
-  const viewpoint = moved ?? (size && fitted(latest, size, bottomInsetPx));
+  const viewpoint = moved ?? (size && fitted(latest, size, insets));
   return {
     viewpoint,
     animated: latest.animated && !moved,
