@@ -23,15 +23,15 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
-            <Icon icon={TAB_ICONS[name]} color={color} size={24} />
+            <View style={styles.icon}>
+              <Icon icon={TAB_ICONS[name]} color={color} size={24} />
+            </View>
             <Txt
               variant="caption"
               weight={selected ? 'bold' : 'regular'}
               color={color}
-              centered
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-              style={styles.label}>
+              maxFontSizeMultiplier={1.3}>
               {t(`common.tabs.${name}`)}
             </Txt>
           </Touchable>
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   // Tabs are equal until large text needs more for the longer words.
-  label: {minWidth: 56, paddingHorizontal: 1},
+  icon: {width: 52, alignItems: 'center'},
 });
 
 export default TabBar;

@@ -19,6 +19,7 @@ import Unloaded from '../components/shared/Unloaded';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppSelector, useCamelNotes} from '../redux/hooks';
 import {selectCamel} from '../redux/selectors';
+import {useIsCramped} from '../utils/useIsCramped';
 
 const SECTIONS = {overview: Overview, races: PastRaces, notes: NoteList};
 type SectionName = keyof typeof SECTIONS;
@@ -33,6 +34,7 @@ const CamelDetailScreen = ({
   const camel = useAppSelector(state => selectCamel(state, camelId));
   const {loading, failure, refetch} = useCamelNotes(camelId);
   const [section, setSection] = useState<SectionName>('overview');
+  const cramped = useIsCramped();
   const Section = SECTIONS[section];
 
   if (!camel || camel.deleted) {
@@ -78,11 +80,16 @@ const CamelDetailScreen = ({
           <Button
             grow
             kind="outline"
-            icon={Zap}
+            icon={cramped ? undefined : Zap}
             title={t('training.quickRun.title')}
             onPress={() => navigation.navigate('QuickRun', {camelId})}
           />
-          <Button grow icon={Star} title={t('notes.add')} onPress={onAddNote} />
+          <Button
+            grow
+            icon={cramped ? undefined : Star}
+            title={t('notes.add')}
+            onPress={onAddNote}
+          />
         </Row>
       </PinnedFooter>
     </Screen>

@@ -1,10 +1,10 @@
 import type {Camel, CamelForm} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
 import {useCamelPhoto} from '../../redux/hooks';
 import {useCamelClass} from '../../utils/useCamelWords';
+import {useIsCramped} from '../../utils/useIsCramped';
 import {useServerNow} from '../../utils/useServerNow';
 import Card from '../shared/Card';
 import Row from '../shared/Row';
@@ -22,6 +22,7 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useServerNow(60_000);
+  const cramped = useIsCramped();
   const photoUri = useCamelPhoto(camel.id, 'full');
   const origin = format.facts(
     camel.birthYear !== null &&
@@ -38,24 +39,26 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
   ]
     .filter(Boolean)
     .join('\n');
+  const papers = identity !== '' && (
+    <Txt selectable variant="detail" color="muted">
+      {identity}
+    </Txt>
+  );
 
   return (
     <Card>
-      <Row wrap gap="lg" style={styles.top}>
-        <Thumbnail uri={photoUri} name={camel.name} size={112} />
+      <Row gap="lg">
+        <Thumbnail uri={photoUri} name={camel.name} size={cramped ? 88 : 112} />
         <View style={styles.words}>
           <Txt variant="heading">{useCamelClass(camel)}</Txt>
           {origin !== '' && <Txt variant="detail">{origin}</Txt>}
-          {identity !== '' && (
-            <Txt variant="detail" color="muted">
-              {identity}
-            </Txt>
-          )}
+          {!cramped && papers}
           <Row>
             <UnsentMark id={camel.id} />
           </Row>
         </View>
       </Row>
+      {cramped && papers}
       <FigureStrip
         figures={[
           {
@@ -77,8 +80,7 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  top: {rowGap: space.md},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
+  words: {flex: 1},
 });
 
 export default ProfileCard;

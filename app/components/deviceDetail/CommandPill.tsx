@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Pill from '../shared/Pill';
 
 interface CommandPillProps {
@@ -19,9 +20,11 @@ const LOOKS = {
 const CommandPill = ({command: {status, failure}}: CommandPillProps) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const {tone, icon} = LOOKS[status];
   return (
     <Pill
-      {...LOOKS[status]}
+      tone={tone}
+      icon={useIsCramped() ? undefined : icon}
       text={format.facts(
         t(`devices.commands.status.${status}`),
         failure && t(`devices.commands.failures.${failure}`),

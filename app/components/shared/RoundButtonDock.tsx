@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     gap: space.xs,
+    marginEnd: -space.sm,
     paddingStart: space.lg,
     paddingVertical: space.sm,
   },
