@@ -1,7 +1,7 @@
-import type {Camel} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import DevicePill from '../components/devices/DevicePill';
 import NoCamels from '../components/devices/NoCamels';
+import TakeOffButton from '../components/devices/TakeOffButton';
 import CamelPickerList from '../components/shared/CamelPickerList';
 import FailureSheet from '../components/shared/FailureSheet';
 import Screen from '../components/shared/Screen';
@@ -16,20 +16,23 @@ const FitDeviceScreen = ({navigation, route}: ScreenProps<'FitDevice'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const camels = useCamels();
-  const name = useAppSelector(
-    state => selectDevice(state, deviceId)?.displayName,
-  );
-  const fit = useAction(async (camel: Camel) => {
-    await dispatch(assignDevice(deviceId, camel.id));
+  const device = useAppSelector(state => selectDevice(state, deviceId));
+  const fit = useAction(async (camelId: string | null) => {
+    await dispatch(assignDevice(deviceId, camelId));
     navigation.goBack();
   });
 
   return (
-    <Screen title={t('devices.detail.fit')} subtitle={name}>
+    <Screen title={t('devices.detail.fit')} subtitle={device?.displayName}>
       {camels.data.length > 0 ? (
         <CamelPickerList
           camels={camels.data}
-          onPress={fit.run}
+          header={
+            device?.camelId ? (
+              <TakeOffButton onPress={() => fit.run(null)} />
+            ) : undefined
+          }
+          onPress={camel => fit.run(camel.id)}
           renderDetail={camel => <DevicePill deviceId={camel.deviceId} />}
         />
       ) : (

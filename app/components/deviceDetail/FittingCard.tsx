@@ -1,18 +1,13 @@
 import type {Device} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
-import Unlink from 'lucide-react-native/icons/unlink';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/theme';
-import {assignDevice} from '../../redux/actions/devices';
 import {useAppSelector} from '../../redux/hooks';
 import {selectCamel} from '../../redux/selectors';
-import {useEdits} from '../../utils/useEdits';
 import Button from '../shared/Button';
 import CamelThumbnail from '../shared/CamelThumbnail';
 import Card from '../shared/Card';
-import FailureSheet from '../shared/FailureSheet';
-import IconButton from '../shared/IconButton';
 import ListRow from '../shared/ListRow';
 import Row from '../shared/Row';
 import Txt from '../shared/Txt';
@@ -25,7 +20,6 @@ const FittingCard = ({device: {id: deviceId, camelId}}: FittingCardProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const camel = useAppSelector(state => selectCamel(state, camelId));
-  const {save, failure, dismiss} = useEdits();
   const onChoose = () => navigation.navigate('FitDevice', {deviceId});
 
   if (!camel) {
@@ -51,21 +45,12 @@ const FittingCard = ({device: {id: deviceId, camelId}}: FittingCardProps) => {
             <Txt variant="heading">{camel.name}</Txt>
           </View>
         </Row>
-        <Row gap="xs">
-          <Button
-            kind="quiet"
-            title={t('devices.detail.change')}
-            onPress={onChoose}
-          />
-          <IconButton
-            icon={Unlink}
-            size={20}
-            label={t('devices.swap.takeOff')}
-            onPress={() => save(assignDevice(deviceId, null))}
-          />
-        </Row>
+        <Button
+          kind="quiet"
+          title={t('devices.detail.change')}
+          onPress={onChoose}
+        />
       </Row>
-      <FailureSheet failure={failure} onClose={dismiss} />
     </Card>
   );
 };
@@ -73,7 +58,7 @@ const FittingCard = ({device: {id: deviceId, camelId}}: FittingCardProps) => {
 const styles = StyleSheet.create({
   card: {paddingVertical: space.md, paddingEnd: space.xs},
   line: {justifyContent: 'flex-end'},
-  camel: {flexGrow: 1, flexBasis: 170},
+  camel: {flexGrow: 1, flexBasis: 160},
   words: {flex: 1},
 });
 

@@ -7,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
-import {useCamelNames} from '../../utils/useCamelWords';
 import Card from '../shared/Card';
 import Pill from '../shared/Pill';
 import Row from '../shared/Row';
@@ -15,6 +14,7 @@ import Txt from '../shared/Txt';
 import UnsentMark from '../shared/UnsentMark';
 import DeviceBadge from './DeviceBadge';
 import SeenPill from './SeenPill';
+import {useWearerText} from './useWearerText';
 
 interface DeviceCardProps {
   device: Device;
@@ -24,8 +24,8 @@ const DeviceCard = ({device}: DeviceCardProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const nameOf = useCamelNames();
-  const {id: deviceId, type, camelId, batteryPct} = device;
+  const wearer = useWearerText(device);
+  const {id: deviceId, type, batteryPct} = device;
   const low = isBatteryLow(batteryPct);
 
   return (
@@ -35,12 +35,7 @@ const DeviceCard = ({device}: DeviceCardProps) => {
         <View style={styles.words}>
           <Txt variant="heading">{device.displayName}</Txt>
           <Txt variant="detail" color="muted">
-            {format.facts(
-              t(`devices.types.${type}`),
-              camelId
-                ? t('devices.on', {name: nameOf(camelId)})
-                : t('devices.notFitted'),
-            )}
+            {format.facts(t(`devices.types.${type}`), wearer)}
           </Txt>
           <Row wrap gap="xs" style={styles.pills}>
             {batteryPct !== null && (

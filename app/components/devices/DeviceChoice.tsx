@@ -3,12 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
-import {useCamelNames} from '../../utils/useCamelWords';
 import ListRow from '../shared/ListRow';
 import Pill from '../shared/Pill';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
 import DeviceBadge from './DeviceBadge';
+import {useWearerText} from './useWearerText';
 
 interface DeviceChoiceProps {
   device: Device;
@@ -19,8 +19,8 @@ interface DeviceChoiceProps {
 const DeviceChoice = ({device, fitted, onPress}: DeviceChoiceProps) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const nameOf = useCamelNames();
-  const {displayName, type, batteryPct, camelId} = device;
+  const wearer = useWearerText(device);
+  const {displayName, type, batteryPct} = device;
   return (
     <Touchable onPress={onPress}>
       <Row gap="md">
@@ -29,9 +29,7 @@ const DeviceChoice = ({device, fitted, onPress}: DeviceChoiceProps) => {
           <ListRow
             title={displayName}
             detail={format.facts(
-              camelId
-                ? t('devices.on', {name: nameOf(camelId)})
-                : t('devices.notFitted'),
+              !fitted && wearer,
               batteryPct !== null && format.percent(batteryPct),
             )}>
             {fitted && (

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Unlink from 'lucide-react-native/icons/unlink';
 import {useTranslation} from 'react-i18next';
 import {assignDevice} from '../../redux/actions/devices';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -10,6 +9,7 @@ import Button from '../shared/Button';
 import FailureSheet from '../shared/FailureSheet';
 import Sheet from '../shared/Sheet';
 import DeviceChoices from './DeviceChoices';
+import TakeOffButton from './TakeOffButton';
 
 interface DeviceSwapSheetProps {
   camelId: string;
@@ -49,14 +49,7 @@ const DeviceSwapSheet = ({
   }
   return (
     <Sheet title={t('devices.swap.title', {name})} onClose={onClose}>
-      {wornId && (
-        <Button
-          kind="outline"
-          icon={Unlink}
-          title={t('devices.swap.takeOff')}
-          onPress={() => swap.run(wornId, null)}
-        />
-      )}
+      {wornId && <TakeOffButton onPress={() => swap.run(wornId, null)} />}
       <DeviceChoices
         camelId={camelId}
         onChoose={device => swap.run(device.id, camelId)}
