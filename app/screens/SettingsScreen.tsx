@@ -6,7 +6,6 @@ import FailureSheet from '../components/shared/FailureSheet';
 import Screen from '../components/shared/Screen';
 import ScrollBody from '../components/shared/ScrollBody';
 import Txt from '../components/shared/Txt';
-import UnsentMark from '../components/shared/UnsentMark';
 import {useServices} from '../context/ServicesContext';
 import {TAB_ICONS} from '../navigation/tabIcons';
 import {updatePreferences} from '../redux/actions/account';
@@ -26,8 +25,7 @@ const SettingsScreen = () => {
       <Screen
         icon={TAB_ICONS.Settings}
         title={t('common.tabs.Settings')}
-        subtitle={user.email}
-        actions={<UnsentMark id={user.id} />}>
+        subtitle={user.email}>
         <ScrollBody>
           <DisplayCard
             user={user}

@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../components/shared/EmptyState';
 import ListBody from '../components/shared/ListBody';
+import Notice from '../components/shared/Notice';
 import Screen from '../components/shared/Screen';
 import SectionTitle from '../components/shared/SectionTitle';
 import EditCard from '../components/unsentEdits/EditCard';
@@ -31,6 +32,9 @@ const UnsentEditsScreen = () => {
           ) : (
             <EditCard edit={item} />
           )
+        }
+        ListFooterComponent={
+          waiting.length > 0 ? <Notice text={t('edits.waitingBody')} /> : null
         }
         ListEmptyComponent={
           <EmptyState

@@ -18,6 +18,7 @@ import FieldSheet from '../shared/FieldSheet';
 import ListRow from '../shared/ListRow';
 import Pill from '../shared/Pill';
 import SectionTitle from '../shared/SectionTitle';
+import UnsentPreference from './UnsentPreference';
 
 interface AccountSectionProps {
   user: User;
@@ -35,7 +36,9 @@ const AccountSection = ({user}: AccountSectionProps) => {
 
   return (
     <>
-      <SectionTitle title={t('settings.account')} />
+      <SectionTitle title={t('settings.account')}>
+        <UnsentPreference names={['displayName']} />
+      </SectionTitle>
       <Card>
         <ListRow
           icon={UserRound}

@@ -7,8 +7,10 @@ import {
 } from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import Card from '../shared/Card';
+import Row from '../shared/Row';
 import Segmented from '../shared/Segmented';
 import Txt from '../shared/Txt';
+import UnsentPreference from './UnsentPreference';
 
 interface DisplayCardProps {
   user: User;
@@ -20,7 +22,10 @@ const DisplayCard = ({user, onLanguage, onSpeedUnit}: DisplayCardProps) => {
   const {t} = useTranslation();
   return (
     <Card>
-      <Txt weight="semiBold">{t('settings.language')}</Txt>
+      <Row spread wrap>
+        <Txt weight="semiBold">{t('settings.language')}</Txt>
+        <UnsentPreference names={['language']} />
+      </Row>
       <Segmented
         label={t('settings.language')}
         choices={languageSchema.options.map(value => ({
@@ -30,7 +35,10 @@ const DisplayCard = ({user, onLanguage, onSpeedUnit}: DisplayCardProps) => {
         value={user.language}
         onChange={onLanguage}
       />
-      <Txt weight="semiBold">{t('settings.speedUnit')}</Txt>
+      <Row spread wrap>
+        <Txt weight="semiBold">{t('settings.speedUnit')}</Txt>
+        <UnsentPreference names={['speedUnit']} />
+      </Row>
       <Segmented
         label={t('settings.speedUnit')}
         choices={speedUnitSchema.options.map(value => ({

@@ -8,6 +8,7 @@ import PermissionCard from '../shared/PermissionCard';
 import SectionTitle from '../shared/SectionTitle';
 import SwitchRow from '../shared/SwitchRow';
 import Txt from '../shared/Txt';
+import UnsentPreference from './UnsentPreference';
 
 interface NotificationsSectionProps {
   user: User;
@@ -26,7 +27,9 @@ const NotificationsSection = ({user, onChange}: NotificationsSectionProps) => {
   const state = permission.status === 'askable' ? 'ask' : 'off';
   return (
     <>
-      <SectionTitle title={t('settings.notifications.title')} />
+      <SectionTitle title={t('settings.notifications.title')}>
+        <UnsentPreference names={TOGGLES} />
+      </SectionTitle>
       <PermissionCard
         icon={state === 'ask' ? Bell : BellOff}
         title={t(`settings.notifications.${state}`)}

@@ -61,8 +61,11 @@ const EditContent = ({edit}: EditContentProps) => {
 
   return FIELDS.map(field => {
     const value = worded[field];
+    // In a new record a blank was never filled in. In an edit it was cleared.
+    const isSkipped = !value && edit.kind.startsWith('create');
     return (
-      value !== undefined && (
+      value !== undefined &&
+      !isSkipped && (
         <View key={field}>
           <Txt variant="caption" color="muted">
             {t(`edits.fields.${field}`)}

@@ -2,6 +2,8 @@ export default {
   title: 'Unsent changes',
   refused: 'Refused by the server',
   waiting: 'Waiting to be sent',
+  waitingBody:
+    'These are safe on this phone, and go out by themselves when there is signal.',
   none: 'All sent',
   noneBody: 'Every change made on this phone is on the server.',
   discard: 'Discard',
