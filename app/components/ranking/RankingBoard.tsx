@@ -1,10 +1,13 @@
 import type {RacedDistance, TimeBasis} from '@midmar/core';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/theme';
+import {useCamelNames} from '../../utils/useCamelWords';
 import CamelFilters from '../camels/CamelFilters';
 import BasisSwitch from '../runs/BasisSwitch';
+import Button from '../shared/Button';
 import ListBody from '../shared/ListBody';
 import Notice from '../shared/Notice';
 import PinnedFooter from '../shared/PinnedFooter';
@@ -27,12 +30,15 @@ const RankingBoard = ({
   onDistance,
 }: RankingBoardProps) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const nameOf = useCamelNames();
   const [chosenBasis, setChosenBasis] = useState<TimeBasis>();
   const {search, basis, read, placings, leavesSomeOut} = usePlacings(
     distanceM,
     chosenBasis,
   );
   const picked = usePickedRuns();
+  const soleId = picked.runs.length === 1 && picked.runs[0]?.camelId;
 
   const afresh =
     <Value,>(onChange: (value: Value) => void) =>
@@ -82,6 +88,15 @@ const RankingBoard = ({
         }
       />
       <PinnedFooter>
+        {soleId && (
+          <Button
+            kind="outline"
+            title={t('form.ranking.open', {name: nameOf(soleId)})}
+            onPress={() =>
+              navigation.navigate('CamelDetail', {camelId: soleId})
+            }
+          />
+        )}
         <CompareBar runs={picked.runs} />
       </PinnedFooter>
     </>

@@ -37,6 +37,7 @@ export default {
   },
   ranking: {
     title: 'التصنيف',
+    open: 'فتح صفحة {{name}}',
     fastest: 'الأسرع',
     empty: {
       title: 'لا توجد توقيتات بعد',

@@ -30,6 +30,7 @@ export default {
   },
   ranking: {
     title: 'Ranking',
+    open: 'Open {{name}}',
     fastest: 'Fastest',
     empty: {
       title: 'No times yet',
