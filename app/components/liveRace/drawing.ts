@@ -24,12 +24,15 @@ export const pathOf = weakMapMemoize((trail: Trail): LatLng[] =>
   trail.flatMap(stretch => thinStretch(stretch)),
 );
 
+export const latestPointsOf = (trail: Trail, count: number) =>
+  trail
+    .slice(-2)
+    .flatMap(stretch => stretch.slice(-count))
+    .slice(-count);
+
 /** The time between the last two fixes, so that the marker arrives as the next one does. */
 export const glideMsOf = (trail: Trail): number => {
-  const [before, last] = trail
-    .slice(-2)
-    .flatMap(stretch => stretch.slice(-2))
-    .slice(-2);
+  const [before, last] = latestPointsOf(trail, 2);
   return before && last ? Math.min(last.t - before.t, LONGEST_GLIDE_MS) : 0;
 };
 
