@@ -1,4 +1,4 @@
-import polyline from '@mapbox/polyline';
+import {decode, encode} from '@placemarkio/polyline';
 import simplify from 'simplify-js';
 import type {Place} from './fix.ts';
 
@@ -21,9 +21,7 @@ export const thinTrail = <P extends Place>(
 };
 
 export const encodePath = (trail: readonly Place[]): string =>
-  polyline.encode(
-    thinTrail(trail, PATH_TOLERANCE_M).map(({lat, lng}) => [lat, lng]),
-  );
+  encode(thinTrail(trail, PATH_TOLERANCE_M).map(({lat, lng}) => [lng, lat]));
 
 export const decodePath = (path: string): Place[] =>
-  polyline.decode(path).map(([lat, lng]) => ({lat, lng}));
+  (decode(path) as [number, number][]).map(([lng, lat]) => ({lat, lng}));

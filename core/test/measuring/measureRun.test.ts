@@ -223,6 +223,10 @@ describe('the path', () => {
     expect(thinTrail([], 1)).toEqual([]);
   });
 
+  test("is in Google's polyline format", () => {
+    expect(decodePath('_p~iF~ps|U')).toEqual([{lat: 38.5, lng: -120.2}]);
+  });
+
   test('decodes to within a metre', () => {
     expect(decodePath(measureRun(corner, OPEN).path)).toEqual(
       ends.map(({lat, lng}) => ({
