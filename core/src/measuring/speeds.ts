@@ -15,13 +15,6 @@ const TOP_SPEED_WINDOW_S = 4.999;
 const CURVE_POINTS = 60;
 const LAST_KM_M = 1000;
 
-interface Stretch {
-  lengthM: number;
-  timeS: number;
-  endM: number;
-  estimated: boolean;
-}
-
 const stepsOf = (trail: readonly TrailPoint[]) =>
   pairsOf(trail).map(([from, to]) => ({
     lengthM: to.distanceM - from.distanceM,
@@ -54,39 +47,52 @@ export const topSpeedOf = (trail: readonly TrailPoint[]): number =>
     0,
   );
 
+const totalOf = (steps: Steps, figure: 'lengthM' | 'timeS') =>
+  steps.reduce((total, step) => total + step[figure], 0);
+
+const isBrief = (steps: Steps) => totalOf(steps, 'timeS') < TOP_SPEED_WINDOW_S;
+
+/** Of about equal length, and none briefer than a top speed, which the curve would then exceed. */
+const stretchesOf = (steps: Steps): Steps[] => {
+  const totalM = steps.at(-1)?.endM ?? 0;
+  const slotOf = (endM = 0) => Math.ceil((endM / totalM) * CURVE_POINTS);
+  const stretches: Steps[] = [];
+  for (const step of steps) {
+    const open = stretches.at(-1);
+    if (
+      open &&
+      (isBrief(open) || slotOf(open.at(-1)?.endM) === slotOf(step.endM))
+    ) {
+      open.push(step);
+    } else {
+      stretches.push([step]);
+    }
+  }
+  const last = stretches.at(-1);
+  return last && isBrief(last)
+    ? [...stretches.slice(0, -2), stretches.slice(-2).flat()]
+    : stretches;
+};
+
 /** Each point is the speed over the stretch that ends there. */
 export const curveOf = (
   trail: readonly TrailPoint[],
   gaps: readonly TimeSpan[],
-): RunSummary['curve'] => {
-  const totalM = trail.at(-1)?.distanceM ?? 0;
-  const stretches = new Map<number, Stretch>();
-  for (const step of stepsOf(trail).filter(({lengthM}) => lengthM > 0)) {
-    const slot = Math.ceil((step.endM / totalM) * CURVE_POINTS);
-    const {
-      lengthM = 0,
-      timeS = 0,
-      estimated = false,
-    } = stretches.get(slot) ?? {};
-    stretches.set(slot, {
-      lengthM: lengthM + step.lengthM,
-      timeS: timeS + step.timeS,
-      endM: step.endM,
-      estimated:
-        estimated ||
-        isTouchedBy(
-          gaps,
-          step.endAt - Math.round(step.timeS * 1000),
-          step.endAt,
-        ),
-    });
-  }
-  return [...stretches.values()].map(({lengthM, timeS, endM, estimated}) => {
-    const distanceM = Math.round(endM);
-    const speedMs = Math.round(averageSpeedMs(lengthM, timeS) * 100) / 100;
-    return estimated ? [distanceM, speedMs, true] : [distanceM, speedMs];
+): RunSummary['curve'] =>
+  stretchesOf(stepsOf(trail).filter(({lengthM}) => lengthM > 0)).map(steps => {
+    const speedMs = averageSpeedMs(
+      totalOf(steps, 'lengthM'),
+      totalOf(steps, 'timeS'),
+    );
+    const point: [number, number] = [
+      Math.round(steps.at(-1)?.endM ?? 0),
+      Math.round(speedMs * 100) / 100,
+    ];
+    const estimated = steps.some(({endAt, timeS}) =>
+      isTouchedBy(gaps, endAt - Math.round(timeS * 1000), endAt),
+    );
+    return estimated ? [...point, true] : point;
   });
-};
 
 export const lastKmSpeedOf = (trail: readonly TrailPoint[]): number | null => {
   const end = trail.at(-1);
