@@ -12,6 +12,7 @@ import Dome from '../shared/Dome';
 import NoRoundsCard from './NoRoundsCard';
 import OpenRoundCard from './OpenRoundCard';
 import RoundTitle from './RoundTitle';
+import RoundWinner from './RoundWinner';
 
 interface RoundListProps {
   rounds: Round[];
@@ -20,7 +21,7 @@ interface RoundListProps {
 }
 
 /** Room for the round before the open one. */
-const LEAD_IN_DP = 108;
+const LEAD_IN_DP = 156;
 
 /** A race's rounds on the dome. The open one is scrolled into view. */
 const RoundList = ({rounds, openId, onPress}: RoundListProps) => {
@@ -47,6 +48,7 @@ const RoundList = ({rounds, openId, onPress}: RoundListProps) => {
           ) : (
             <Card key={round.id} onPress={() => onPress(round)}>
               <RoundTitle round={round} />
+              <RoundWinner roundId={round.id} />
             </Card>
           ),
         )}
