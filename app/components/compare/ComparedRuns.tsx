@@ -49,10 +49,10 @@ const ComparedRuns = ({contenders}: ComparedRunsProps) => {
       {caveats.length > 0 && <Notice text={caveats.join(' ')} />}
       <Card>
         <SpeedChart
-          curves={contenders.map(({index, letter, name, run}) => ({
+          curves={contenders.map(({lane, letter, name, run}) => ({
             id: letter,
             name,
-            color: laneColor(index),
+            color: laneColor(lane),
             curve: curveUpTo(run.curve, sharedM),
           }))}
         />

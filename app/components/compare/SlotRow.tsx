@@ -21,7 +21,7 @@ const SlotRow = ({slot: {run, read, ...slot}, onRemove}: SlotRowProps) => {
   const format = useFormat();
   return (
     <Row role="listitem" gap="md" style={styles.row}>
-      <LaneBadge lane={slot.index} label={slot.letter} />
+      <LaneBadge lane={slot.lane} label={slot.letter} />
       <View style={styles.words}>
         <Row wrap>
           <Txt weight="bold" numberOfLines={2} style={styles.name}>

@@ -79,9 +79,9 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
       <View role="table" aria-label={t('results.splits.title')}>
         <View role="row" style={styles.row}>
           <View role="cell" style={nameStyle} />
-          {contenders.map(({index, letter, camelName}) => (
-            <View key={index} role="columnheader" style={styles.cell}>
-              <LaneBadge lane={index} label={letter} size={26} />
+          {contenders.map(({lane, letter, camelName}) => (
+            <View key={letter} role="columnheader" style={styles.cell}>
+              <LaneBadge lane={lane} label={letter} size={26} />
               <Txt
                 variant="caption"
                 numberOfLines={1}

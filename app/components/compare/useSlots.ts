@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import type {Read} from '../../models/read';
 import type {RunRef} from '../../navigation/routes';
 import {useAppSelector, useRoundStats} from '../../redux/hooks';
-import {selectCachedRuns} from '../../redux/selectors/records';
+import {selectCachedRuns, selectRound} from '../../redux/selectors/records';
 import {useCamelNames} from '../../utils/useCamelWords';
 
 /** One of the chosen runs, which may not have loaded yet. */
 export interface Slot {
-  /** Gives it its colour. */
   index: number;
+  /** Gives it its colour. Runs of one round keep those of its results. */
+  lane: number;
   letter: string;
   camelName: string;
   /** With its letter, if another run has a camel of that name. */
@@ -29,6 +30,8 @@ export const useSlots = (refs: RunRef[]): Slot[] => {
   const {t} = useTranslation();
   const nameOf = useCamelNames();
   const held = useAppSelector(selectCachedRuns);
+  const round = useAppSelector(state => selectRound(state, refs[0]?.roundId));
+  const shareRound = refs.every(({roundId}) => roundId === round?.id);
   const reads = [
     {letter: t('compare.letter.a'), read: useRoundStats(refs[0]?.roundId)},
     {letter: t('compare.letter.b'), read: useRoundStats(refs[1]?.roundId)},
@@ -44,6 +47,7 @@ export const useSlots = (refs: RunRef[]): Slot[] => {
     const namesakes = refs.filter(({camelId}) => nameOf(camelId) === camelName);
     return {
       index,
+      lane: round && shareRound ? round.camelIds.indexOf(ref.camelId) : index,
       letter,
       camelName,
       name:
