@@ -1,3 +1,4 @@
+import type {RaceKind} from '@midmar/core';
 import {
   createNavigationContainerRef,
   type NavigatorScreenParams,
@@ -32,7 +33,7 @@ export type StackRoutes = {
   FitDevice: {deviceId: string};
   PhoneSetup: {deviceId: string; secret: string};
   Race: {raceId: string};
-  RaceBuilder: {raceId?: string};
+  RaceBuilder: {raceId?: string; kind?: RaceKind};
   RoundForm: {raceId: string; roundId?: string};
   QuickRun: {camelId?: string};
   LiveRace: {raceId: string; roundId: string};

@@ -24,13 +24,17 @@ const RaceBuilderScreen = ({navigation, route}: ScreenProps<'RaceBuilder'>) => {
   const race = useAppSelector(state => selectRace(state, raceId));
   const rounds = useAppSelector(state => selectRoundsOfRace(state, raceId));
 
-  const {form, submit, addRound} = useRaceDetails(raceId, race, {
-    onSaved: id => navigation.popTo('Race', {raceId: id}),
-    onAddRound: id => {
-      setRaceId(id);
-      navigation.navigate('RoundForm', {raceId: id});
+  const {form, submit, addRound} = useRaceDetails(
+    raceId,
+    race ?? route.params,
+    {
+      onSaved: id => navigation.popTo('Race', {raceId: id}),
+      onAddRound: id => {
+        setRaceId(id);
+        navigation.navigate('RoundForm', {raceId: id});
+      },
     },
-  });
+  );
 
   const onDelete = async (id: string) => {
     setDeleting(true);

@@ -24,7 +24,7 @@ const RacesScreen = () => {
   const navigation = useNavigation();
   const [kind, setKind] = useState<RaceKind>();
   const races = useRaces(kind);
-  const onAdd = () => navigation.navigate('RaceBuilder', {});
+  const onAdd = () => navigation.navigate('RaceBuilder', {kind});
 
   const controls = (
     <View style={styles.controls}>

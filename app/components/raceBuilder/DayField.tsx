@@ -35,12 +35,12 @@ const DayField = ({day, error, onChange}: DayFieldProps) => {
   return (
     <>
       <Touchable aria-expanded={picking} onPress={onPress} style={styles.frame}>
-        <View style={styles.words}>
-          <Txt variant="caption" color="muted">
+        <View style={styles.labelLine}>
+          <Txt variant="caption" color="muted" style={styles.label}>
             {t('races.builder.date')}
           </Txt>
-          <Txt>{format.date(day)}</Txt>
         </View>
+        <Txt style={styles.day}>{format.date(day)}</Txt>
         <Icon icon={CalendarDays} />
       </Touchable>
       {picking && (
@@ -62,13 +62,21 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs + 2,
+    padding: space.lg,
     borderWidth: 1,
     borderColor: palette.outline,
     borderRadius: radius.control,
   },
-  words: {flex: 1},
+  // On the border, as a text field's label is.
+  labelLine: {
+    position: 'absolute',
+    top: -space.lg,
+    start: space.md,
+    height: space.xxl,
+    justifyContent: 'center',
+  },
+  label: {paddingHorizontal: space.xs, backgroundColor: palette.white},
+  day: {flex: 1},
 });
 
 export default DayField;

@@ -1,4 +1,4 @@
-import {raceDetailsSchema, type Race} from '@midmar/core';
+import {raceDetailsSchema} from '@midmar/core';
 import {useState} from 'react';
 import {createRace, updateRace} from '../../redux/actions/races';
 import {useAppDispatch} from '../../redux/hooks';
@@ -17,12 +17,12 @@ interface Sequels {
 /** The builder's form. A round needs its race, so adding one saves the details first. */
 export const useRaceDetails = (
   raceId: string | undefined,
-  race: Race | undefined,
+  initial: Partial<RaceDetails>,
   {onSaved, onAddRound}: Sequels,
 ) => {
   const dispatch = useAppDispatch();
   const now = useServerNow(60_000);
-  const {name = '', date = dayOf(now), track = '', kind = 'race'} = race ?? {};
+  const {name = '', date = dayOf(now), track = '', kind = 'race'} = initial;
   // Changes count from what the form showed, or it would undo another phone's later edit.
   const [shown, setShown] = useState({name, date, track, kind});
 
