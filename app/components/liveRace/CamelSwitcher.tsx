@@ -77,7 +77,8 @@ const CamelSwitcher = ({
 const styles = StyleSheet.create({
   centred: {justifyContent: 'center'},
   camel: {flex: 1},
-  name: {flexShrink: 1},
+  // A line made for digits would cut the dots under Arabic letters.
+  name: {flexShrink: 1, lineHeight: 48},
 });
 
 export default CamelSwitcher;

@@ -21,7 +21,7 @@ const HeaderClock = ({elapsedS}: HeaderClockProps) => (
 );
 
 const styles = StyleSheet.create({
-  clock: {paddingEnd: space.sm},
+  clock: {paddingHorizontal: space.sm},
 });
 
 export default memo(HeaderClock);

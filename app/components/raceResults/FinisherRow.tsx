@@ -29,7 +29,7 @@ const FinisherRow = ({finisher, onPress}: FinisherRowProps) => {
               {finisher.name}
             </Txt>
             {hasData(finisher) && (
-              <Row>
+              <Row style={styles.time}>
                 {behindS !== null && (
                   <Txt variant="detail" color="muted">
                     {t('results.behind', {time: format.seconds(behindS)})}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   },
   words: {flex: 1, gap: 2},
   name: {flexShrink: 1},
+  time: {marginStart: 'auto'},
 });
 
 export default FinisherRow;

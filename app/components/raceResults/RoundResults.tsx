@@ -50,7 +50,7 @@ const RoundResults = ({round, field, shown, onShow}: RoundResultsProps) => {
   return (
     <MapWithSheet
       map={{...trailMap, accessibilityLabel: t('results.map', {name})}}
-      restingShare={cramped ? 0.92 : 0.75}
+      restingShare={0.77}
       footer={
         <Row>
           <Button
