@@ -5,12 +5,22 @@ import {
   replayRecording,
   SimulatedCamel,
 } from '../simulator/index.ts';
+import type {Field} from './roster.ts';
 import type {DemoUnit} from './units.ts';
 
 /** Measuring looks this far back from Start, so after this silence a camel may be anywhere. */
 const WAY_BACK_MS = 30_000;
 /** From the finish down to a walk. */
 const SLOWING_MS = 22_000;
+/** From Start to the break. */
+const GATE_MS = 1000;
+
+/** Each field waits at a starting gate of its own, as at a real track. */
+const GATE_ALONG_M: Record<Field, number> = {
+  laqaya: 0,
+  haqayeq: 450,
+  seniors: 2900,
+};
 
 const widthAt = ({lat}: Place) => Math.cos((lat * Math.PI) / 180);
 
@@ -21,8 +31,9 @@ const moved = (fix: Fix, from: Place, to: Place): Fix => ({
   lng: to.lng + ((fix.lng - from.lng) * widthAt(from)) / widthAt(to),
 });
 
-/** Whichever camel wears a demo device. It waits at the start line, and never jumps while it is seen. */
+/** Whichever camel wears a demo device. It waits at its gate, and never jumps while it is seen. */
 export class Mount {
+  readonly gate: Place;
   private camel!: SimulatedCamel;
   private motion!: (t: number) => Fix;
   private finishesAt = 0;
@@ -31,6 +42,7 @@ export class Mount {
 
   constructor(private readonly unit: DemoUnit) {
     this.lineUp();
+    this.gate = this.camel.truthAt(0);
   }
 
   readonly locate: Locator = t => {
@@ -42,10 +54,10 @@ export class Mount {
     return t >= this.leavesAt && t < this.leavesAt + WAY_BACK_MS;
   }
 
-  /** A camel that is not back at the start line yet breaks from where it halted. */
+  /** A camel that is not back at its gate yet breaks from where it halted. */
   run(t: number, distanceM: number): void {
     this.callUp(t);
-    this.finishesAt = this.camel.run(t, distanceM).finishedAt;
+    this.finishesAt = this.camel.run(t + GATE_MS, distanceM).finishedAt;
   }
 
   /** Follows the recording from where it stands, and stands again at its end. */
@@ -102,6 +114,7 @@ export class Mount {
     this.camel = new SimulatedCamel({
       seed: `${serial}/${this.leavesAt}`,
       lane,
+      alongM: runner && GATE_ALONG_M[runner.field],
       paceMs: runner && runner.paceKmh / 3.6,
     });
     this.motion = this.camel.locate;

@@ -2,11 +2,7 @@ import {setInterval} from 'node:timers/promises';
 import {type DeviceSettings, metresBetween, type Place} from '@midmar/core';
 import {clientOf} from '@midmar/server/testing/client';
 import {delay, noop} from 'es-toolkit';
-import {
-  type RecordedFix,
-  SimulatedDevice,
-  START_LINE,
-} from '../simulator/index.ts';
+import {type RecordedFix, SimulatedDevice} from '../simulator/index.ts';
 import {Mount} from './mount.ts';
 import type {DemoServer} from './seed.ts';
 import type {DemoUnit} from './units.ts';
@@ -51,7 +47,7 @@ const switchOn = async ({url, database, clock}: DemoServer, unit: DemoUnit) => {
     [unit.serial, new Date(now - JUST_SEEN_MS)],
   );
   const mount = new Mount(unit);
-  if (memory?.justSeen && metresBetween(memory, START_LINE) > TRACK_WIDTH_M) {
+  if (memory?.justSeen && metresBetween(memory, mount.gate) > TRACK_WIDTH_M) {
     mount.standAt(now, memory);
     mount.goBackAt(now + STAND_MS);
   }

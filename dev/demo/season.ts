@@ -111,7 +111,9 @@ export const SEASON: Meeting[] = [
       ['Mayyas', 3, 'Sound again.'],
     ],
   },
-  training(1, GALLOP),
+  training(2, {...GALLOP, fields: ['haqayeq']}),
+  // Quick run repeats the last training, and these four break from one gate.
+  training(1, {...GALLOP, fields: ['laqaya']}),
 ];
 
 export const TODAYS_RACE = {name: 'Marmoom Cup', track: 'Al Marmoom'};
