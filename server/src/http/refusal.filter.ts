@@ -39,6 +39,11 @@ export const sendRefusal = (
   if (body.retryAfterS !== undefined) {
     reply.header('retry-after', body.retryAfterS);
   }
+  if (body.code === 'too_large') {
+    // Hanging up on a sender in mid-body hides the refusal, and a proxy takes it for a dead server.
+    reply.removeHeader('connection');
+    reply.request.raw.resume();
+  }
   reply.status(status).type('application/json').send(body);
 };
 

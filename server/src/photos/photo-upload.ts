@@ -31,8 +31,6 @@ export const readPhotoUpload = async ({
       limit: MAX_PHOTO_BYTES,
     });
   } catch (error) {
-    // A sender that is cut off sees a broken connection in place of the refusal.
-    raw.resume();
     throw new Refusal(
       (error as RawBodyError).type === 'entity.too.large'
         ? 'too_large'

@@ -37,6 +37,23 @@ describe('a JSON content type with no body', () => {
   });
 });
 
+it('reads an oversized body to its end, so that a proxy gets the 413 and keeps the server', async () => {
+  const socket = connect(
+    server.app.getHttpServer().address().port,
+    '127.0.0.1',
+  );
+  const body = ' '.repeat(4_000_000);
+  socket.write(
+    `POST /device-link/reports HTTP/1.1\r\nhost: midmar\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n${body}` +
+      'GET /health/live HTTP/1.1\r\nhost: midmar\r\nconnection: close\r\n\r\n',
+  );
+  const said = (await socket.toArray()).join('');
+  expect(said.match(/HTTP\/1.1 \d+/g)).toEqual([
+    'HTTP/1.1 413',
+    'HTTP/1.1 200',
+  ]);
+});
+
 describe('a body that never ends', () => {
   /** Goes on sending the chunk, and gives all that the server said before it hung up. */
   const sendForEver = async (path, type, chunk) => {
