@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import compress from '@fastify/compress';
+import type {NestApplicationOptions} from '@nestjs/common';
 import {NestFactory} from '@nestjs/core';
 import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import {WsAdapter} from '@nestjs/platform-ws';
@@ -25,20 +26,24 @@ export const createServer = async (
   const adapter = fastifyAdapterFor(settings);
   const database = await openDatabase(settings);
   dropSilentConnections(database);
+  const options: Partial<NestApplicationOptions> = {
+    logger: new JsonLogger(settings.LOG_LEVEL, standIns.logDestination),
+    abortOnError: false,
+  };
   const app = await NestFactory.create<NestFastifyApplication>(
     {
       module: ServerModule,
       imports: [PlatformModule.with(settings, database, standIns)],
     },
     adapter,
-    {
-      logger: new JsonLogger(settings.LOG_LEVEL, standIns.logDestination),
-      abortOnError: false,
-    },
+    options,
   );
   addReplyHeaders(adapter.getInstance(), app.get(Clock));
   await app.register(compress, {
     encodings: ['gzip'],
+    // Low enough for a live round's polls, and as small as level 6 within a tenth at half the time.
+    threshold: 400,
+    zlibOptions: {level: 3},
     globalDecompression: false,
   });
   app.useGlobalPipes(new InputPipe());

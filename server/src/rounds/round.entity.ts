@@ -3,12 +3,10 @@ import {Column, Entity, ForeignKey, Index} from 'typeorm';
 import {RaceEntity} from '../races/race.entity.ts';
 import {ErasedWithOwner, OwnedRecord} from '../records/owned-record.ts';
 
-export const ONE_LIVE_ROUND = 'rounds_one_live';
-
 @Entity('rounds')
 @ErasedWithOwner('rounds')
 @Index('rounds_owner_started', ['ownerId', 'startedAt'])
-@Index(ONE_LIVE_ROUND, ['ownerId'], {unique: true, where: `status = 'live'`})
+@Index('rounds_one_live', ['ownerId'], {unique: true, where: `status = 'live'`})
 export class RoundEntity extends OwnedRecord {
   @Index('rounds_race')
   @ForeignKey(() => RaceEntity, {name: 'rounds_race_fk', onDelete: 'CASCADE'})
