@@ -21,6 +21,14 @@ export interface Fix extends Place {
 
 const isNumber = (value: unknown): value is number => Number.isFinite(value);
 
+/** Why no tracker can be at this place. Null if one can. */
+export const faultOf = ({lat, lng}: Place): FixRejection | null => {
+  if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
+    return lat === 0 && lng === 0 ? 'null_island' : null;
+  }
+  return 'out_of_range';
+};
+
 /** Reads one entry of a device's report, or says why it is unusable. */
 export const readFix = (raw: unknown, now: number): Fix | FixRejection => {
   const {t: time, lat, lng, speedMs} = (raw ?? {}) as Record<string, unknown>;
@@ -28,11 +36,9 @@ export const readFix = (raw: unknown, now: number): Fix | FixRejection => {
   if (!isNumber(t) || !isNumber(lat) || !isNumber(lng)) {
     return 'malformed';
   }
-  if (Math.abs(lat) > 90 || Math.abs(lng) > 180) {
-    return 'out_of_range';
-  }
-  if (lat === 0 && lng === 0) {
-    return 'null_island';
+  const fault = faultOf({lat, lng});
+  if (fault) {
+    return fault;
   }
   if (t > now + CLOCK_AHEAD_MS) {
     return 'in_future';
@@ -69,9 +75,13 @@ export const speedBetween = (from: Fix, to: Fix): number =>
 export const between = (from: number, to: number, share: number): number =>
   from + (to - from) * share;
 
+const wrapped = (lng: number) =>
+  Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
+
+/** The short way round, also across the antimeridian. */
 export const placeBetween = (from: Place, to: Place, share: number): Place => ({
   lat: between(from.lat, to.lat, share),
-  lng: between(from.lng, to.lng, share),
+  lng: wrapped(from.lng + wrapped(to.lng - from.lng) * share),
 });
 
 /** Each item with the one after it. */

@@ -21,14 +21,19 @@ export interface Gallop {
   breakSeen: boolean;
 }
 
+/** A device that never reports movement may have its speed stuck at zero. */
+const standingTestOf = (fixes: readonly Fix[]): typeof reportsStanding =>
+  fixes.every(reportsStanding) ? () => false : reportsStanding;
+
 /** Indexes of the fixes at which each spell begins and ends. */
 export const fastSpellsOf = (fixes: readonly Fix[]) => {
   const spells: {first: number; last: number; endedAt: number}[] = [];
+  const stands = standingTestOf(fixes);
   pairsOf(fixes).forEach(([from, to], index) => {
     if (
       to.t - from.t > LONGEST_GAP_MS ||
       speedBetween(from, to) < RUNNING_SPEED_MS ||
-      (reportsStanding(from) && reportsStanding(to))
+      (stands(from) && stands(to))
     ) {
       return;
     }
@@ -45,6 +50,7 @@ export const fastSpellsOf = (fixes: readonly Fix[]) => {
 
 export const gallopsOf = (fixes: readonly Fix[]): Gallop[] => {
   const plausible = plausibleOf(fixes);
+  const stands = standingTestOf(plausible);
   return fastSpellsOf(plausible).flatMap(({first, last, endedAt}) => {
     const spell = plausible.slice(first, last + 1);
     const [start, next] = spell as [Fix, Fix];
@@ -53,7 +59,7 @@ export const gallopsOf = (fixes: readonly Fix[]): Gallop[] => {
     }
     const before = plausible[first - 1];
     const seenSlow =
-      reportsStanding(start) ||
+      stands(start) ||
       (before !== undefined && start.t - before.t <= LONGEST_GAP_MS);
     const breakSeen = seenSlow && next.t - start.t <= GAP_MS;
     const brokeAt = seenSlow ? breakTimeOf(plausible, first) : start.t;

@@ -3,6 +3,8 @@ import type {TrailPoint} from './trail.ts';
 
 export const MIN_SPEED_MS = 0.5;
 const MIN_STEP_M = 2;
+/** A camel that moves at all is counted again within this. */
+export const SLOWEST_STEP_MS = (MIN_STEP_M / MIN_SPEED_MS) * 1000;
 /** No standing receiver strays this far, so beyond it the camel has moved. */
 const MAX_STRAY_M = 50;
 
@@ -26,6 +28,8 @@ export interface Footing {
   stoodAtM: number;
   /** The fixes doubled back, and have not yet left the last counted point behind. */
   scattering: boolean;
+  /** The last counted fix claimed to stand, so the device's own speed says nothing. */
+  speedStuck: boolean;
 }
 
 /** A camel under way may turn round. One that has hardly set off and does so never left. */
@@ -34,20 +38,20 @@ const beginsScatter = ({counted, countedBefore, stoodAtM}: Footing, fix: Fix) =>
   counted.distanceM - stoodAtM <= MAX_STRAY_M &&
   doublesBack(countedBefore, counted, fix);
 
-/** Why a plausible fix, reached at `stepSpeedMs` and `movedM` from the trail's end, adds no distance. Null if it does. */
+/** Why a plausible fix, `movedM` from the trail's end, adds no distance. Null if it does. */
 export const jitterOf = (
   footing: Footing,
   fix: Fix,
-  stepSpeedMs: number,
   movedM: number,
+  standsByPosition: boolean,
 ): Jitter | null => {
-  if (stepSpeedMs < MIN_SPEED_MS) {
+  if (standsByPosition) {
     return 'standing';
   }
   if (movedM > MAX_STRAY_M) {
     return null;
   }
-  if (reportsStanding(fix)) {
+  if (reportsStanding(fix) && !footing.speedStuck) {
     return 'standing';
   }
   if (footing.scattering) {

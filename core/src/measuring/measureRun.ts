@@ -34,7 +34,9 @@ export const measureRun = (
   const {measure, points: trail, plausible} = traceRun(fixes, round);
   const clockAt = round.endedAt ?? plausible.at(-1)?.t ?? round.startedAt;
   const standing = standingOf({measure, lastHeardAt: null}, round, clockAt);
-  const gaps = gapsIn(plausible, round.startedAt);
+  // A tracker that dies leaves a gap that lasts until End.
+  const end = standing.finished ? [] : [{t: clockAt}];
+  const gaps = gapsIn([...plausible, ...end], round.startedAt);
   return {
     totalTimeS: trail.length > 0 ? standing.elapsedS : 0,
     distanceM: standing.distanceM,

@@ -1,5 +1,5 @@
 import {type Fix, placeBetween, speedBetween} from './fix.ts';
-import {reportsStanding} from './jitter.ts';
+import {MIN_SPEED_MS, reportsStanding} from './jitter.ts';
 import {MAX_SPEED_MS} from './plausibility.ts';
 import type {TrailPoint} from './trail.ts';
 
@@ -13,6 +13,9 @@ export interface Approach {
   /** By position. Null if it is the only fix. */
   speedMs: number | null;
 }
+
+export const wasStanding = ({fix, speedMs}: Approach): boolean =>
+  reportsStanding(fix) || (speedMs ?? Infinity) < MIN_SPEED_MS;
 
 const wasRunning = ({fix, speedMs}: Approach, startedAt: number) => {
   if (reportsStanding(fix)) {

@@ -38,7 +38,7 @@ export const screenFix = (screening: Screening | null, fix: Fix): Screened => {
 };
 
 /** The silences that last longer than `GAP_MS`, counted from `since` at the earliest. */
-export const gapsIn = (plausible: readonly Fix[], since: number) =>
+export const gapsIn = (plausible: readonly Pick<Fix, 't'>[], since: number) =>
   pairsOf(plausible)
     .map(([from, to]) => ({from: Math.max(from.t, since), to: to.t}))
     .filter(({from, to}) => to - from > GAP_MS);

@@ -5,8 +5,14 @@ import {
   secondsBetween,
   speedBetween,
 } from './fix.ts';
-import {type Footing, jitterOf} from './jitter.ts';
-import {type Approach, originOf} from './origin.ts';
+import {
+  type Footing,
+  jitterOf,
+  MIN_SPEED_MS,
+  reportsStanding,
+  SLOWEST_STEP_MS,
+} from './jitter.ts';
+import {type Approach, originOf, wasStanding} from './origin.ts';
 import type {MeasuredRound} from './round.ts';
 import {
   LINE_TOLERANCE_M,
@@ -17,6 +23,8 @@ import {
 
 /** The speed of a single 1 s step flickers too much to read. */
 const SPEED_SMOOTHING_MS = 2000;
+/** Between fixes this close, rounding and noise swamp the speed. */
+const DENSE_FIXES_MS = 750;
 
 /** How far the plausible fixes have brought a camel. */
 export interface Progress extends Omit<Footing, 'counted'> {
@@ -33,6 +41,7 @@ export const NO_PROGRESS: Progress = {
   countedBefore: null,
   stoodAtM: 0,
   scattering: false,
+  speedStuck: false,
   speedMs: 0,
   stoppedBy: null,
 };
@@ -63,12 +72,16 @@ const step = (
 ): Move => {
   const {counted} = progress;
   const movedM = metresBetween(counted, fix);
+  const isDense =
+    fix.t - previous.t < DENSE_FIXES_MS && fix.t - counted.t < SLOWEST_STEP_MS;
+  const from = isDense ? counted : previous;
   // At a gallop every fix is counted, and one haversine serves for both.
   const stepSpeedMs =
-    previous.lat === counted.lat && previous.lng === counted.lng
-      ? movedM / secondsBetween(previous.t, fix.t)
-      : speedBetween(previous, fix);
-  const jitter = jitterOf(progress, fix, stepSpeedMs, movedM);
+    from.lat === counted.lat && from.lng === counted.lng
+      ? movedM / secondsBetween(from.t, fix.t)
+      : speedBetween(from, fix);
+  const stands = !isDense && stepSpeedMs < MIN_SPEED_MS;
+  const jitter = jitterOf(progress, fix, movedM, stands);
   if (jitter) {
     return {
       progress: {
@@ -96,7 +109,7 @@ const step = (
   if (point.distanceM === counted.distanceM) {
     return {progress: {...progress, stoppedBy}, points: []};
   }
-  const weight = Math.min(1, (fix.t - previous.t) / SPEED_SMOOTHING_MS);
+  const weight = Math.min(1, (fix.t - from.t) / SPEED_SMOOTHING_MS);
   return {
     progress: {
       approach: null,
@@ -104,6 +117,7 @@ const step = (
       countedBefore: {lat: counted.lat, lng: counted.lng},
       stoodAtM: progress.stoodAtM,
       scattering: false,
+      speedStuck: reportsStanding(fix),
       speedMs: between(progress.speedMs || stepSpeedMs, stepSpeedMs, weight),
       stoppedBy,
     },
@@ -137,5 +151,15 @@ export const moveTo = (
     previous && fix.t > origin.t
       ? step(begun, previous, fix, round)
       : {progress: begun, points: []};
-  return {...move, points: [origin, ...move.points]};
+  // The wait before Start is no part of the first speed shown.
+  const speedMs =
+    move.points.length > 0 &&
+    progress.approach &&
+    wasStanding(progress.approach)
+      ? speedBetween(origin, fix)
+      : move.progress.speedMs;
+  return {
+    progress: {...move.progress, speedMs},
+    points: [origin, ...move.points],
+  };
 };

@@ -1,4 +1,4 @@
-import {type Fix, inTimeOrder} from './fix.ts';
+import {faultOf, type Fix, inTimeOrder} from './fix.ts';
 import {screenFix, type Screening} from './plausibility.ts';
 import {type Move, moveTo, NO_PROGRESS, type Progress} from './progress.ts';
 import {isWithin, type MeasuredRound, measuredSpanOf} from './round.ts';
@@ -106,7 +106,7 @@ const judgeAll = (
   from: Measure,
 ) => {
   const trace: Trace = {measure: {...from}, points: [], plausible: []};
-  for (const fix of inTimeOrder(fixes)) {
+  for (const fix of inTimeOrder(fixes.filter(each => !faultOf(each)))) {
     if (trace.measure.progress.stoppedBy && !trace.measure.beforeDoubt) {
       break;
     }

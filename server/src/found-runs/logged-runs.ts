@@ -10,6 +10,9 @@ export type CamelRun = Omit<LoggedRunEntity, 'sourceId' | 'hasGap'> &
 const RUN_OUT_M = 500;
 const MEASURING_SLACK_M = 100;
 
+// An unfinished result is also marked for a silence after its last fix.
+const CROSSES_GAP = `('gap' = ANY(result.marks) AND (result.finished OR result."gapSplits" <> '{}'))`;
+
 // A round made after it ended was saved from this run, over whatever distance the owner chose.
 const IS_HELD = `EXISTS (
   SELECT FROM rounds round
@@ -21,7 +24,7 @@ const IS_HELD = `EXISTS (
       round.status = 'live'
       OR round."createdAt" > round."endedAt"
       OR result."distanceM" >= run."distanceM" - CASE WHEN result.finished THEN ${RUN_OUT_M} ELSE ${MEASURING_SLACK_M} END
-        AND (run."hasGap" OR 'gap' <> ALL(result.marks))
+        AND (run."hasGap" OR NOT ${CROSSES_GAP})
     )
 )`;
 
