@@ -36,6 +36,11 @@ const remeasure = async (manager: EntityManager, late: HeardRunner[]) => {
 const endsItsWait = ({round, entry, update}: RunChange) =>
   awaitsNothing(update.state, round) && !awaitsNothing(entry.state, round);
 
+/** Else a device whose clock runs ahead would seem to be heard after it fell silent. */
+const capLastHeard = ({update: {state}}: RunChange, now: number) => {
+  state.lastHeardAt &&= Math.min(state.lastHeardAt, now);
+};
+
 /** Moves each camel on by its device's newly logged fixes. Gives what to announce. */
 export const advanceRounds = async (
   manager: EntityManager,
@@ -57,6 +62,7 @@ export const advanceRounds = async (
     }
   }
   changes.push(...(await remeasure(manager, late)));
+  changes.forEach(change => capLastHeard(change, now));
   await saveRuns(manager, changes);
   await wake(
     manager,
