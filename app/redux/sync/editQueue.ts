@@ -1,10 +1,16 @@
 import uuid from 'react-native-uuid';
 import type {Edit, QueuedEdit} from '../../models/edit';
-import {ApiFailure, failureOf, type FailureCode} from '../../models/failure';
+import {
+  ApiFailure,
+  failureOf,
+  refusal,
+  type FailureCode,
+} from '../../models/failure';
 import {editStamped} from '../slices/clockSlice';
 import {editQueued, editRefused} from '../slices/queueSlice';
 import type {RootState} from '../store/state';
 import {ignore} from './background';
+import {mustFollow} from './editOrder';
 import {requestEdit} from './editRequests';
 import {photoPath} from './photoFiles';
 import {acceptWrite, asUser, runOnce, type UserScope} from './userScope';
@@ -74,21 +80,38 @@ const settle = async (scope: UserScope, edit: QueuedEdit) => {
   await removeStoredEdit(scope, edit).catch(ignore);
 };
 
-/** Sends the unsent edits that match, oldest first. Rejects at the first that has to wait. */
+/**
+ * Sends the unsent edits that match, oldest first, and rejects when none can get through.
+ * A 500 may befall one edit for ever, so it goes on, and resolves with those that it held back.
+ */
 export const sendEdits = async (
   scope: UserScope,
   matches: (edit: QueuedEdit) => boolean = () => true,
 ) => {
+  const held = new Set<QueuedEdit>();
   for (;;) {
-    const edit = scope.getState().queue.unsent.find(matches);
+    const edit = scope
+      .getState()
+      .queue.unsent.find(each => !held.has(each) && matches(each));
     if (!edit) {
-      return;
+      return [...held];
     }
-    await runOnce(scope, edit.editId, () => settle(scope, edit));
+    if ([...held].some(earlier => mustFollow(edit, earlier))) {
+      held.add(edit);
+      continue;
+    }
+    try {
+      await runOnce(scope, edit.editId, () => settle(scope, edit));
+    } catch (error) {
+      if (failureOf(error).code !== 'internal') {
+        throw error;
+      }
+      held.add(edit);
+    }
   }
 };
 
-/** Sends the edits that an action needs ahead of the rest. Rejects if a vital one is refused. */
+/** Sends the edits that an action needs ahead of the rest. Rejects unless the server takes each vital one. */
 export const sendFirst = async (
   scope: UserScope,
   isNeeded: (edit: Edit) => boolean,
@@ -101,7 +124,10 @@ export const sendFirst = async (
       .queue.unsent.filter(edit => isNeeded(edit) && isVital(edit))
       .map(edit => edit.editId),
   );
-  await sendEdits(scope, isNeeded);
+  const held = await sendEdits(scope, isNeeded);
+  if (held.some(edit => vitalIds.includes(edit.editId))) {
+    throw refusal('internal');
+  }
   const refused = scope
     .getState()
     .queue.refused.find(edit => vitalIds.includes(edit.editId));

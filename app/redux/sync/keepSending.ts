@@ -1,14 +1,11 @@
 import type {Edit} from '../../models/edit';
 import {failureOf} from '../../models/failure';
 import {createBackOff, ignore} from './background';
+import {canWait} from './editOrder';
 import {sendEdits} from './editQueue';
 import type {UserScope} from './userScope';
 
 const MAX_RETRY_MS = 30_000;
-
-/** Nothing depends on these, and a throttle or a thin link can hold one up for long. */
-const canWait = ({kind}: Edit) =>
-  ['setPhoto', 'removePhoto', 'sendSupportMessage'].includes(kind);
 
 /** Empties the queue whenever it is woken, and tries again with back-off until it is empty. */
 export const keepSending = (scope: UserScope) => {
@@ -19,7 +16,7 @@ export const keepSending = (scope: UserScope) => {
 
   const sendAll = async () => {
     try {
-      await sendEdits(scope, () => !isStopped);
+      return await sendEdits(scope, () => !isStopped);
     } catch (error) {
       const [stuck] = scope.getState().queue.unsent;
       if (stuck && canWait(stuck)) {
@@ -31,7 +28,7 @@ export const keepSending = (scope: UserScope) => {
     }
   };
 
-  const retryLater = (error: unknown) => {
+  const retryLater = (error?: unknown) => {
     if (!isStopped) {
       backOff.schedule((failureOf(error).retryAfterS ?? 0) * 1000);
     }
@@ -44,7 +41,10 @@ export const keepSending = (scope: UserScope) => {
     }
     isSending = true;
     void sendAll()
-      .then(backOff.reset, retryLater)
+      .then(
+        held => (held.length > 0 ? retryLater() : backOff.reset()),
+        retryLater,
+      )
       .then(() => {
         isSending = false;
         if (isWoken) {
