@@ -40,6 +40,12 @@ test('positions come without a prompt, and standing still is no timeout', async 
   });
 });
 
+test('a position that the phone remembers from long ago is not asked for', async () => {
+  await watch();
+  const [, , {maximumAge}] = Geolocation.watchPosition.mock.lastCall;
+  expect(maximumAge).toBeLessThanOrEqual(60_000);
+});
+
 test.each([
   [1, 'denied'],
   [2, 'unavailable'],

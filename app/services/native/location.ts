@@ -4,6 +4,8 @@ import {permissions} from './permissions';
 
 const FIRST_FIX_TIMEOUT_MS = 20_000;
 const MIN_MOVE_M = 5;
+/** By default the library starts from the phone's last position, however old. */
+const MAX_AGE_MS = 10_000;
 
 const FAILURE_BY_CODE: Record<number, LocationFailure> = {
   1: 'denied',
@@ -28,7 +30,12 @@ const startWatch: LocationService['watch'] = (onPosition, onFailure) => {
       clearTimeout(timer);
       onFailure(FAILURE_BY_CODE[code] ?? 'unavailable');
     },
-    {enableHighAccuracy: true, distanceFilter: MIN_MOVE_M, interval: 2000},
+    {
+      enableHighAccuracy: true,
+      distanceFilter: MIN_MOVE_M,
+      interval: 2000,
+      maximumAge: MAX_AGE_MS,
+    },
   );
   return () => {
     clearTimeout(timer);
