@@ -11,7 +11,9 @@ import {APP, readText, ROOT} from '../phoneChecks/tools.ts';
 const spoiled = (platform, file, from, to) => {
   const root = mkdtempSync(path.join(tmpdir(), 'midmar-project-'));
   onTestFinished(() => rmSync(root, {recursive: true}));
-  symlinkSync(path.join(ROOT, 'node_modules'), path.join(root, 'node_modules'));
+  for (const name of ['node_modules', 'core']) {
+    symlinkSync(path.join(ROOT, name), path.join(root, name));
+  }
   for (const name of [platform, 'package.json']) {
     cpSync(path.join(APP, name), path.join(root, 'app', name), {
       recursive: true,
