@@ -1,5 +1,7 @@
 import {defineConfig} from 'vitest/config';
 
+const ON_THE_BUILD = ['test/faults/*.test.ts', 'test/admin.test.ts'];
+
 export default defineConfig({
   build: {
     ssr: true,
@@ -9,5 +11,27 @@ export default defineConfig({
   },
   // core is source, so it goes into the build. Every other package stays in node_modules.
   ssr: {noExternal: ['@midmar/core']},
-  test: {maxWorkers: 3, testTimeout: 60_000, hookTimeout: 120_000},
+  test: {
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'source',
+          include: ['test/**/*.test.ts'],
+          exclude: ON_THE_BUILD,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'build',
+          include: ON_THE_BUILD,
+          globalSetup: 'test/build-once.ts',
+        },
+      },
+    ],
+  },
 });

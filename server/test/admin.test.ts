@@ -1,8 +1,7 @@
 import {execFile} from 'node:child_process';
 import {dirname, join} from 'node:path';
-import {afterAll, describe, expect, it} from 'vitest';
+import {afterAll, describe, expect, inject, it} from 'vitest';
 import {
-  buildServer,
   createTestDatabase,
   fitStable,
   liveRound,
@@ -10,10 +9,9 @@ import {
   startTestServer,
 } from './support/index.ts';
 
-const build = await buildServer();
-const script = join(dirname(build.entry.at(-1)), 'admin.js');
+const script = join(dirname(inject('serverEntry').at(-1)), 'admin.js');
 const server = await startTestServer();
-afterAll(() => Promise.all([server.close(), build.remove()]));
+afterAll(server.close);
 
 const adminOn = (DATABASE_URL, ...words) =>
   new Promise(resolve =>

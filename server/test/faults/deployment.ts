@@ -1,6 +1,5 @@
-import {afterAll, expect, onTestFinished, vi} from 'vitest';
+import {afterAll, expect, inject, onTestFinished, vi} from 'vitest';
 import {
-  buildServer,
   connectTo,
   createTestDatabase,
   startServerProcess,
@@ -11,19 +10,17 @@ export const eventually = check =>
 
 /** The production build and a database for one test file. A process lasts until its test ends. */
 export const deploy = async () => {
-  const [build, {url: databaseUrl, drop}] = await Promise.all([
-    buildServer(),
-    createTestDatabase(),
-  ]);
+  const entry = inject('serverEntry');
+  const {url: databaseUrl, drop} = await createTestDatabase();
   const database = await connectTo(databaseUrl);
   afterAll(async () => {
     await database.destroy();
-    await Promise.all([build.remove(), drop()]);
+    await drop();
   });
 
   const start = async (url = databaseUrl, nodeOptions = []) => {
     const server = await startServerProcess(url, {
-      entry: [...nodeOptions, ...build.entry],
+      entry: [...nodeOptions, ...entry],
       environment: {DATABASE_POOL_SIZE: '4'},
     });
     onTestFinished(() => server.stop('SIGKILL'));
@@ -62,7 +59,7 @@ export const deploy = async () => {
   };
 
   return {
-    entry: build.entry,
+    entry,
     databaseUrl,
     database,
     start,
