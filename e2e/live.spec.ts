@@ -6,8 +6,8 @@ import {
   startLiveRound,
   watchRound,
 } from './support/live.ts';
+import {button} from './support/stable.ts';
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const results = page => page.getByRole('heading', {name: /Results/});
 
 const drag = async (page, {x, y}, byY) => {

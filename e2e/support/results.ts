@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import type {Fix, NewRound, Round} from '@midmar/core';
 import {expect, type Page} from '@playwright/test';
 import {fixAt, type Owner} from './owner.ts';
@@ -79,3 +80,11 @@ export const rowsOf = (page: Page, list: string) =>
 
 export const notificationTitles = async (phone: Phone) =>
   (await phone.records()).notifications.map(({title}) => title);
+
+export const sharedFile = async (page: Page, buttonName: string) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', {name: buttonName}).click(),
+  ]);
+  return readFile(await download.path());
+};
