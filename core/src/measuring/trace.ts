@@ -123,7 +123,7 @@ const judgeAll = (
 export const traceRun = (
   fixes: readonly Fix[],
   round: MeasuredRound,
-  from: Measure = NO_MEASURE,
+  from = NO_MEASURE,
 ): Trace => {
   const span = measuredSpanOf(round);
   const within = fixes.filter(({t}) => isWithin(span, t));
