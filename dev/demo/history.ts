@@ -1,3 +1,4 @@
+import type {Fix} from '@midmar/core';
 import {chanceOf, simulateRun} from '../simulator/index.ts';
 import {DAY_MS, dayOf, MINUTE_MS} from './days.ts';
 import {drawPortrait} from './portrait.ts';
@@ -8,6 +9,7 @@ import type {Stable, WornUnit} from './stable.ts';
 
 const FOUNDED_DAYS_AGO = 28;
 const BETWEEN_ROUNDS_MS = 30 * MINUTE_MS;
+const STANDING_REPORT_MS = 10_000;
 
 const addCamels = (stable: Stable, thisYear: number) =>
   Promise.all(
@@ -60,6 +62,19 @@ export const fixesOfRun = (
   return runner.name === hasGap ? fixes.filter(({t}) => !inGap(t)) : fixes;
 };
 
+/** A camel that has pulled up still reports, or its result would be marked for a gap. */
+const standingUntil = (until: number, fixes: Fix[]): Fix[] => {
+  const last = fixes.at(-1) as Fix;
+  const length = Math.floor((until - last.t) / STANDING_REPORT_MS);
+  return fixes.concat(
+    Array.from({length}, (_, index) => ({
+      ...last,
+      t: last.t + (index + 1) * STANDING_REPORT_MS,
+      speedMs: 0,
+    })),
+  );
+};
+
 const playMeeting = async (stable: Stable, meeting: Meeting, dawn: number) => {
   const {api, clock} = stable;
   const {daysAgo, rounds, notes, ...details} = meeting;
@@ -78,7 +93,11 @@ const playMeeting = async (stable: Stable, meeting: Meeting, dawn: number) => {
       fixes: fixesOfRun(unit, plan, startedAt, daysAgo),
     }));
     clock.set(Math.max(...runs.map(({fixes}) => fixes.at(-1)?.t ?? startedAt)));
-    await Promise.all(runs.map(({unit, fixes}) => stable.report(unit, fixes)));
+    await Promise.all(
+      runs.map(({unit, fixes}) =>
+        stable.report(unit, standingUntil(clock.now(), fixes)),
+      ),
+    );
     if (plan.pullsUp) {
       await api.rounds.end(id);
     }

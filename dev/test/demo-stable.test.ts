@@ -59,8 +59,8 @@ test('an interrupted stable is made whole, and another run adds nothing', async 
   expect(before).toMatchObject({
     camels: 13,
     devices: 10,
-    races: 12,
-    rounds: 23,
+    races: 13,
+    rounds: 24,
     notes: 14,
   });
 
