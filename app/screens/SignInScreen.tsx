@@ -8,6 +8,7 @@ import Button from '../components/shared/Button';
 import Card from '../components/shared/Card';
 import Dome from '../components/shared/Dome';
 import FormField from '../components/shared/FormField';
+import Notice from '../components/shared/Notice';
 import Row from '../components/shared/Row';
 import ScrollBody from '../components/shared/ScrollBody';
 import SubmitButton from '../components/shared/SubmitButton';
@@ -19,7 +20,7 @@ import {emailInput, passwordInput} from '../components/signIn/credentialInputs';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
 import {chooseLanguage, signIn} from '../redux/actions/session';
-import {useAppDispatch} from '../redux/hooks';
+import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {nextKeyTo, useSchemaForm} from '../utils/useSchemaForm';
 
 const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
@@ -30,9 +31,10 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
   const [languageOnArrival] = useState(language);
   const otherLanguage = language === 'ar' ? 'en' : 'ar';
 
+  const expiredEmail = useAppSelector(state => state.session.expiredEmail);
   const {form, submit} = useSchemaForm(
     credentialsSchema,
-    {email: '', password: ''},
+    {email: expiredEmail ?? '', password: ''},
     async credentials => {
       await dispatch(signIn(credentials));
       // A language picked just now outranks the one that the account had.
@@ -60,6 +62,9 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
         </Touchable>
         <Brand />
         <Card>
+          {expiredEmail && (
+            <Notice tone="warning" text={t('failures.unauthorized')} />
+          )}
           <FormField
             control={form.control}
             name="email"

@@ -5,6 +5,8 @@ import {recordsReceived} from './recordSlices';
 export interface SessionState {
   isRestored: boolean;
   account: SignedIn | null;
+  /** Of the user whose sign-in the server has just ended. */
+  expiredEmail: string | null;
   phoneLanguage: Language;
   chosenLanguage: Language | null;
   /** Names this install to the server. */
@@ -16,6 +18,7 @@ export interface SessionState {
 const initialState: SessionState = {
   isRestored: false,
   account: null,
+  expiredEmail: null,
   phoneLanguage: 'en',
   chosenLanguage: null,
   pushToken: '',
@@ -35,6 +38,10 @@ export const sessionSlice = createSlice({
     },
     signedIn: (state, {payload}: PayloadAction<SignedIn>) => {
       state.account = payload;
+      state.expiredEmail = null;
+    },
+    signInExpired: state => {
+      state.expiredEmail = state.account?.user.email ?? null;
     },
     /** Sign-in goes on in the language that the user had. */
     signedOut: (
@@ -65,6 +72,7 @@ export const {
   sessionRestored,
   languageChosen,
   signedIn,
+  signInExpired,
   signedOut,
   tokenRevoked,
 } = sessionSlice.actions;

@@ -13,7 +13,7 @@ import {hasFields, KEYS, keysUnder, readEntries, readEntry} from './entries';
 type StoredEdit = QueuedEdit | RefusedEdit;
 
 interface StoredSession {
-  session: Omit<SessionState, 'isRestored' | 'phoneLanguage'>;
+  session: Omit<SessionState, 'isRestored' | 'expiredEmail' | 'phoneLanguage'>;
   clock: ClockState;
 }
 
@@ -97,7 +97,8 @@ export const createPhoneStorage = (storage: AsyncStorage) => {
         : null;
     },
     saveSession: (state: {session: SessionState; clock: ClockState}) => {
-      const {isRestored, phoneLanguage, ...session} = state.session;
+      const {isRestored, expiredEmail, phoneLanguage, ...session} =
+        state.session;
       const entry: StoredSession = {session, clock: state.clock};
       return inTurn(() => storage.setItem(KEYS.session, JSON.stringify(entry)));
     },

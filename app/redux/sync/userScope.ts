@@ -6,7 +6,7 @@ import type {RecordUpdate} from '../../models/records';
 import type {Services} from '../../services';
 import {selectLanguage} from '../selectors/session';
 import {recordsReceived} from '../slices/recordSlices';
-import {signedOut} from '../slices/sessionSlice';
+import {signedOut, signInExpired} from '../slices/sessionSlice';
 import type {UserStorage} from '../storage/phoneStorage';
 import type {RootState} from '../store/state';
 import type {AppThunk} from '../store/thunk';
@@ -60,6 +60,7 @@ export const openScope =
     const send = dispatch(transportWith(token, isCurrent));
     const closeIfUnauthorized = (error: unknown) => {
       if (failureOf(error).code === 'unauthorized') {
+        scope.dispatch(signInExpired());
         scope.close({revoke: false});
       }
       throw whileCurrent(error);
