@@ -1,4 +1,5 @@
-import {createSelector} from '@reduxjs/toolkit';
+import type {DistanceForm} from '@midmar/core';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {descending, group, sort, sum} from 'd3-array';
 import type {Rows, Table, TableName, Tables} from '../../models/records';
 
@@ -9,8 +10,8 @@ const BUDGET_BYTES = {
   racesWithRounds: 600_000,
   notes: 600_000,
   results: 1_300_000,
-  forms: 200_000,
-  latestRuns: 600_000,
+  forms: 600_000,
+  latestRuns: 200_000,
 };
 
 const sizes = new WeakMap<object, number>();
@@ -29,7 +30,7 @@ const bytesOf = (row: object): number => {
 };
 
 const latestWithin = <Row extends object>(
-  table: Table<Row>,
+  table: Table<Row> | Row[],
   budgetBytes: number,
   timeOf: (row: Row) => string | null | undefined,
   sizeOf: (row: Row) => number = bytesOf,
@@ -65,6 +66,22 @@ const racesWithRounds = createSelector(
   },
 );
 
+const STORED_TREND_RUNS = 4;
+
+/** Trends are most of a form. With them cut short, a whole stable's bests fit. */
+const shortened = weakMapMemoize(({id, form}: Rows['forms']) => {
+  const cut = ({best, trend}: DistanceForm['running']) => ({
+    best,
+    trend: trend.slice(-STORED_TREND_RUNS),
+  });
+  const distances = form.distances.map(each => ({
+    ...each,
+    running: cut(each.running),
+    elapsed: cut(each.elapsed),
+  }));
+  return {id, form: {...form, distances}};
+});
+
 /** For each table, the rows worth their place on the phone: the latest that fit. */
 export const ROWS_TO_KEEP: {
   [Name in TableName]: (tables: Tables) => Rows[Name][];
@@ -83,6 +100,12 @@ export const ROWS_TO_KEEP: {
         ({id}) => rounds[id]?.startedAt,
       ),
   ),
-  forms: latestOf('forms', ({form}) => form.lastRunAt),
+  forms: createSelector([(tables: Tables) => tables.forms], forms =>
+    latestWithin(
+      Object.values(forms).map(row => shortened(row)),
+      BUDGET_BYTES.forms,
+      ({form}) => form.lastRunAt,
+    ),
+  ),
   latestRuns: latestOf('latestRuns', ({runs}) => runs[0]?.startedAt),
 };

@@ -1,7 +1,8 @@
 import {getPushReceiver} from '../actions/push';
 import {readsApi} from '../slices/readsApi';
 import type {AppStore} from '../store';
-import {createBackOff, isOnlineAndOpen} from './background';
+import {createBackOff, ignore, isOnlineAndOpen} from './background';
+import {loadRecentForms} from './loadHistory';
 import {loadLiveRounds, loadRecentResults} from './loadRaces';
 import {loadRecentNotes, loadUser} from './loadStable';
 import {syncPhotoFiles} from './photoFiles';
@@ -22,7 +23,8 @@ const refreshAll = ({dispatch}: AppStore, scope: UserScope) => {
     dispatch(races.initiate(undefined, ONCE))
       .unwrap()
       .then(() => loadLiveRounds(scope))
-      .then(() => loadRecentResults(scope)),
+      .then(() => loadRecentResults(scope))
+      .then(() => void loadRecentForms(scope).catch(ignore)),
   ]);
 };
 
