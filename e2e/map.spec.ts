@@ -1,6 +1,6 @@
 import {expect, fixAt, snap, test} from './support';
 
-test.use({language: 'ar'});
+test.use({language: 'ar', viewport: {width: 320, height: 640}});
 
 test('the map keeps up with its camels, with or without tiles', async ({
   server,
@@ -12,13 +12,13 @@ test('the map keeps up with its camels, with or without tiles', async ({
   await phone.set({position: {lat, lng}});
   await phone.signIn();
   await phone.openTab('الخريطة');
-  await expect(page.getByText('لا هجن على الخريطة')).toBeVisible();
+  await expect(page.getByText('لا توجد هجن على الخريطة')).toBeVisible();
   expect((await phone.records()).prompts).toEqual([]);
   await snap(page, 'map-empty-ar');
 
   const sabha = await owner.addFittedCamel('صبحة');
-  await owner.addFittedCamel('الظبي');
-  await expect(page.getByText('لا موقع بعد')).toHaveCount(2);
+  const dhabi = await owner.addFittedCamel('الظبي');
+  await expect(page.getByText('لم يصل الموقع بعد')).toHaveCount(2);
 
   await sabha.report([fixAt(800, server.now())]);
   await sabha.report([fixAt(300, server.now() - 60_000)]);
@@ -30,10 +30,23 @@ test('the map keeps up with its camels, with or without tiles', async ({
   );
   await snap(page, 'map-ar');
 
+  const markers = page.getByTestId('map-camel');
+  const rows = page.getByRole('button', {name: 'آخر موقع'});
+  const wadha = await owner.addFittedCamel('وضحى');
+  await dhabi.report([fixAt(803, server.now())]);
+  await wadha.report([fixAt(1600, server.now())]);
+  await expect(markers).toHaveText(['2', 'و']);
+  await page.getByRole('button', {name: 'مطيتان'}).click();
+  await expect(rows).toHaveText([/الظبي/, /صبحة/]);
+
   await phone.set({mapTiles: false});
   await page.getByRole('button', {name: /صبحة.*آخر موقع/}).click();
   await page.getByRole('button', {name: 'المسار'}).click();
   await expect(page.getByText('800 م · 1 د')).toBeVisible();
+  for (const name of ['صبحة', 'أنت']) {
+    // Fails if the card or a button covers an end of the route.
+    await page.getByRole('button', {name, exact: true}).click({trial: true});
+  }
   await snap(page, 'map-route-ar');
 
   await phone.set({position: null});

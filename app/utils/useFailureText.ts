@@ -18,7 +18,12 @@ export const useFailureText = () => {
         wait: format.span(waitMsOf(retryAfterS)),
       }),
       ...fields.map(({field, problem, limit}) =>
-        t(`problems.${problem}`, {label: field, limit}),
+        t(`problems.${problem}`, {
+          label: t(`edits.fields.${field.split('.').at(-1)}`, {
+            defaultValue: field,
+          }),
+          limit,
+        }),
       ),
     ].join('\n');
 };

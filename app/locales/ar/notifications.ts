@@ -4,6 +4,6 @@ import type english from '../en/notifications';
 export default {
   channel: 'الأشواط والبطاريات',
   followingChannel: 'متابعة شوط جارٍ',
-  following: 'جارٍ متابعة {{round}}',
+  following: 'متابعة {{round}}',
   followingBody: 'سنبلغك عند انتهائه.',
 } satisfies ArabicOf<typeof english>;

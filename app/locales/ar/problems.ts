@@ -4,8 +4,8 @@ import type english from '../en/problems';
 export default {
   required: 'حقل {{label}} مطلوب',
   invalid: 'هذه القيمة غير مقبولة',
-  too_short: 'أقل عدد للأحرف هو {{limit}}',
-  too_long: 'أقصى عدد للأحرف هو {{limit}}',
+  too_short: 'الحد الأدنى لعدد الأحرف {{limit}}',
+  too_long: 'الحد الأقصى لعدد الأحرف {{limit}}',
   too_small: 'أدخل {{limit}} أو أكثر',
   too_big: 'أدخل {{limit}} أو أقل',
   too_few: 'اختر {{limit}} على الأقل',
@@ -14,6 +14,6 @@ export default {
   not_a_date: 'التاريخ غير صحيح',
   not_a_whole_number: 'أدخل عددًا صحيحًا',
   ambiguous_number: 'قد تعني الفاصلة آلافًا أو كسرًا. أدخل أرقامًا فقط.',
-  control_character: 'في النص رمز مخفي. أعد كتابته.',
+  control_character: 'في النص حرف مخفي. أعد كتابته.',
   repeated: 'الاختيار نفسه مكرر',
 } satisfies ArabicOf<typeof english>;

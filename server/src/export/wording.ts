@@ -42,9 +42,9 @@ export const EXPORT_WORDING: Record<Language, ExportWording> = {
     kmh: 'كم/س',
     ms: 'م/ث',
     deletedCamel: 'مطية محذوفة',
-    didNotFinish: 'لم تكمل',
-    no_data: 'لا بيانات',
-    gap: 'قيس عبر انقطاع',
+    didNotFinish: 'لم تُكمل الشوط',
+    no_data: 'لا توجد بيانات',
+    gap: 'انقطاع في التسجيل',
     no_fix_at_start: 'لا موقع عند البدء',
   },
 };

@@ -18,6 +18,6 @@ export const WORDING: Record<Language, Wording> = {
     roundStarted: 'بدأ الشوط',
     roundEnded: 'انتهى الشوط',
     batteryLow: 'البطارية منخفضة',
-    charge: batteryPct => `المتبقي ${batteryPct}٪`,
+    charge: batteryPct => `المتبقي ${batteryPct}%`,
   },
 };
