@@ -149,3 +149,16 @@ test('an unchanged line is not sent again, and on iOS its dashes follow its leng
   expect(drawn().coordinates).toBe(coordinates);
   expect(lineDashPattern[0]).toBeCloseTo(111_195 / 40, -1);
 });
+
+test('the map tells its scale when it comes to rest', () => {
+  const onScale = jest.fn();
+  render(map({onScale}));
+  fireEvent(screen.root, 'layout', {
+    nativeEvent: {layout: {width: 400, height: 600}},
+  });
+  fireEvent(screen.getByLabelText('Map'), 'regionChangeComplete', {
+    latitude: 60,
+    longitudeDelta: 0.01,
+  });
+  expect(onScale).toHaveBeenCalledWith(expect.closeTo(556 / 400, 2));
+});

@@ -3,16 +3,19 @@ import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import Button from '../shared/Button';
 import EmptyState from '../shared/EmptyState';
+import ScrollBody from '../shared/ScrollBody';
 
 const CrashNotice = ({resetErrorBoundary}: FallbackProps) => {
   const {t} = useTranslation();
   return (
-    <EmptyState
-      icon={TriangleAlert}
-      title={t('common.crash.title')}
-      body={t('common.crash.body')}>
-      <Button title={t('common.crash.action')} onPress={resetErrorBoundary} />
-    </EmptyState>
+    <ScrollBody>
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('common.crash.title')}
+        body={t('common.crash.body')}>
+        <Button title={t('common.crash.action')} onPress={resetErrorBoundary} />
+      </EmptyState>
+    </ScrollBody>
   );
 };
 
