@@ -1,8 +1,8 @@
 import type {Camel} from '@midmar/core';
 import type {CamelEntity} from './camel.entity.ts';
 
-export type CamelRow = Omit<CamelEntity, 'editStamps'> &
-  Pick<Camel, 'deviceId' | 'latestRating' | 'averageRating' | 'noteCount'>;
+export type CamelRow = Omit<Camel, 'photoUrl'> &
+  Pick<CamelEntity, 'photoVersion'>;
 
 export const toCamel = (row: CamelRow): Camel => ({
   id: row.id,
@@ -20,6 +20,6 @@ export const toCamel = (row: CamelRow): Camel => ({
   averageRating: row.averageRating,
   noteCount: row.noteCount,
   deleted: row.deleted,
-  createdAt: row.createdAt.toISOString(),
-  updatedAt: row.updatedAt.toISOString(),
+  createdAt: row.createdAt,
+  updatedAt: row.updatedAt,
 });

@@ -1,5 +1,6 @@
 import {Refusal, type Camel} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {isoOf} from '../database/iso-sql.ts';
 import {compareNames} from '../records/name-order.ts';
 import {toCamel, type CamelRow} from './camel.mapper.ts';
 
@@ -7,7 +8,8 @@ import {toCamel, type CamelRow} from './camel.mapper.ts';
 const CAMELS_WITH_DEVICE_AND_RATINGS = `
   SELECT camel.id, camel."ownerId", camel.name, camel.sex, camel."birthYear",
     camel.breed, camel."registrationNo", camel."microchipNo", camel."ownerLabel",
-    camel."photoVersion", camel.deleted, camel."createdAt", camel."updatedAt",
+    camel."photoVersion", camel.deleted,
+    ${isoOf('camel."createdAt"')} AS "createdAt", ${isoOf('camel."updatedAt"')} AS "updatedAt",
     device.id AS "deviceId", rated.*
   FROM camels camel
   LEFT JOIN devices device ON device."camelId" = camel.id

@@ -1,18 +1,19 @@
 import type {RankedCamel, RankingQuery} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {isoOf} from '../database/iso-sql.ts';
 import {TIME_COLUMNS} from './camel-form.ts';
 
 interface RankingRow {
   camelId: string;
   runCount: number;
   bestRoundId: string;
-  bestAt: Date;
+  bestAt: string;
   bestS: number;
   latestRoundId: string;
-  latestAt: Date;
+  latestAt: string;
   latestS: number;
   lastKmSpeedMs: number | null;
-  lastRunAt: Date;
+  lastRunAt: string;
 }
 
 const rankingSql = (time: string) => `
@@ -34,10 +35,11 @@ const rankingSql = (time: string) => `
     )
     ORDER BY "camelId", "timeS", "startedAt"
   )
-  SELECT ranked.*,
-    (SELECT max("startedAt") FROM results WHERE "camelId" = ranked."camelId" AND "distanceM" > 0) AS "lastRunAt"
+  SELECT "camelId", "runCount", "bestRoundId", "bestS", "latestRoundId", "latestS", "lastKmSpeedMs",
+    ${isoOf('"bestAt"')} AS "bestAt", ${isoOf('"latestAt"')} AS "latestAt",
+    (SELECT ${isoOf('max("startedAt")')} FROM results WHERE "camelId" = ranked."camelId" AND "distanceM" > 0) AS "lastRunAt"
   FROM ranked JOIN camels ON camels.id = "camelId" AND NOT deleted
-  ORDER BY "bestS", "bestAt"`;
+  ORDER BY "bestS", ranked."bestAt"`;
 
 export const rankStable = async (
   manager: EntityManager,
@@ -52,16 +54,16 @@ export const rankStable = async (
     camelId: row.camelId,
     best: {
       roundId: row.bestRoundId,
-      startedAt: row.bestAt.toISOString(),
+      startedAt: row.bestAt,
       timeS: row.bestS,
     },
     latest: {
       roundId: row.latestRoundId,
-      startedAt: row.latestAt.toISOString(),
+      startedAt: row.latestAt,
       timeS: row.latestS,
     },
     lastKmSpeedMs: row.lastKmSpeedMs,
     runCount: row.runCount,
-    lastRunAt: row.lastRunAt.toISOString(),
+    lastRunAt: row.lastRunAt,
   }));
 };
