@@ -3,9 +3,10 @@ module.exports = {
   plugins: [
     // zod re-exports namespaces, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
   ],
   env: {
+    // Screens load through `import()`, which Metro knows and Jest does not.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
     production: {
       presets: [
         [

@@ -19,7 +19,6 @@ const UNTRANSPILED = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/__tests__/**/*.test.{js,ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],

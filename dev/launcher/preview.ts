@@ -42,8 +42,11 @@ export const servePreview = async (apiUrl: string, port: number) => {
   return server.listen();
 };
 
-export const buildPreview = async (outDir: string): Promise<void> => {
-  await build({...CONFIG, build: {outDir, emptyOutDir: true}});
+export const buildPreview = async (
+  outDir: string,
+  {minify = false} = {},
+): Promise<void> => {
+  await build({...CONFIG, build: {outDir, emptyOutDir: true, minify}});
 };
 
 /** On any free port. `headers` are added to each request to the API. */

@@ -16,7 +16,6 @@ const compiledHalves = {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
   RNCTimePicker: {},
-  RNDeviceInfo: {appVersion: '1.2.3'},
   RNLocalize: {
     getLocales: () => [
       {languageCode: 'ur', countryCode: 'PK', languageTag: 'ur-PK'},

@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useReducedMotion,
-  type CSSAnimationProperties,
-} from 'react-native-reanimated';
 import {palette, radius, shadows, space} from '../../assets/theme';
+import {useReducedMotion} from '../../utils/motion';
+import Halo from './Halo';
 import Spinner from './Spinner';
 import Touchable from './Touchable';
 import Txt from './Txt';
@@ -17,16 +15,6 @@ interface RoundButtonProps {
 
 const SIZE_DP = 136;
 
-const pulse: CSSAnimationProperties = {
-  animationName: {
-    from: {opacity: 0.35, transform: [{scale: 1}]},
-    to: {opacity: 0, transform: [{scale: 1.24}]},
-  },
-  animationDuration: 1800,
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-out',
-};
-
 /** A screen's one big action. Only the halo pulses, so the target holds still in a moving car. */
 const RoundButton = ({
   title,
@@ -38,9 +26,7 @@ const RoundButton = ({
   const ready = !busy && !disabled;
   return (
     <View style={styles.frame}>
-      {ready && !reducedMotion && (
-        <Animated.View style={[styles.disc, styles.halo, pulse]} />
-      )}
+      {ready && !reducedMotion && <Halo style={styles.disc} />}
       <Touchable
         aria-label={title}
         aria-busy={busy}
@@ -71,7 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: palette.blue,
   },
-  halo: {position: 'absolute', pointerEvents: 'none'},
   button: {
     justifyContent: 'center',
     padding: space.md,

@@ -3,26 +3,19 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {
-  clamp,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
 import {palette, radius, TOUCH_DP} from '../../assets/theme';
+import type {Slide} from './sheetSlide';
 import Touchable from './Touchable';
 
 const STOPS = ['lowered', 'resting', 'raised'] as const;
 export type SheetStop = (typeof STOPS)[number];
 
 interface SheetHandleProps extends Record<SheetStop, number> {
-  heightDp: SharedValue<number>;
+  slide: Slide;
   stop: SheetStop;
   onStop: (stop: SheetStop) => void;
 }
 
-export const SLIDE = {duration: 200};
 /** Half of the target lies above the sheet, where it takes no room from the figures. */
 export const OVERHANG_DP = TOUCH_DP / 2;
 
@@ -35,39 +28,28 @@ const AFTER_TAP: Record<SheetStop, SheetStop> = {
 const FLICK_S = 0.15;
 
 /** Drags a `SlidingSheet` to one of its stops, or takes it to the next on a tap. */
-const SheetHandle = ({
-  heightDp,
-  stop,
-  onStop,
-  ...stopsDp
-}: SheetHandleProps) => {
+const SheetHandle = ({slide, stop, onStop, ...stopsDp}: SheetHandleProps) => {
   const {t} = useTranslation();
   const {lowered, raised} = stopsDp;
-  const wasDragged = useSharedValue(false);
 
-  const settleNear = (aimDp: number) => {
-    const nearest =
-      least(STOPS, each => Math.abs(stopsDp[each] - aimDp)) ?? stop;
-    heightDp.set(withTiming(stopsDp[nearest], SLIDE));
-    onStop(nearest);
-  };
+  const settleNear = (aimDp: number) =>
+    onStop(least(STOPS, each => Math.abs(stopsDp[each] - aimDp)) ?? stop);
 
   const drag = Gesture.Pan()
-    .onBegin(() => wasDragged.set(false))
-    .onStart(() => wasDragged.set(true))
-    .onChange(({changeY}) =>
-      heightDp.set(clamp(heightDp.get() - changeY, lowered, raised)),
-    )
+    .runOnJS(true)
+    .onBegin(slide.forgetDrag)
+    .onStart(() => slide.dragBy(0, lowered, raised))
+    .onChange(({changeY}) => slide.dragBy(-changeY, lowered, raised))
     .onEnd(({velocityY}) =>
-      scheduleOnRN(settleNear, heightDp.get() - velocityY * FLICK_S),
+      settleNear((slide.draggedToDp() ?? stopsDp[stop]) - velocityY * FLICK_S),
     );
 
   // The handle stays under the pointer, so the end of a drag can arrive as a press too.
   const onPress = () => {
-    if (!wasDragged.get()) {
+    if (slide.draggedToDp() === null) {
       onStop(AFTER_TAP[stop]);
     }
-    wasDragged.set(false);
+    slide.forgetDrag();
   };
 
   return (

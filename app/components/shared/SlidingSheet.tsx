@@ -1,12 +1,9 @@
-import {useEffect, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {Animated, StyleSheet, View} from 'react-native';
 import {palette, radius, shadows, TOUCH_DP} from '../../assets/theme';
-import SheetHandle, {OVERHANG_DP, SLIDE, type SheetStop} from './SheetHandle';
+import {useReducedMotion} from '../../utils/motion';
+import SheetHandle, {OVERHANG_DP, type SheetStop} from './SheetHandle';
+import {createSlide} from './sheetSlide';
 
 interface SlidingSheetProps {
   heightsDp: Record<SheetStop, number>;
@@ -22,24 +19,30 @@ const SlidingSheet = ({
   onStop,
   children,
 }: SlidingSheetProps) => {
+  const {lowered, resting, raised} = heightsDp;
   const stopDp = heightsDp[stop];
-  const heightDp = useSharedValue(stopDp);
+  const reducedMotion = useReducedMotion();
+  const [slide] = useState(() => createSlide(stopDp));
+  const [height] = useState(() => Animated.add(slide.heightDp, OVERHANG_DP));
 
-  useEffect(() => heightDp.set(withTiming(stopDp, SLIDE)), [heightDp, stopDp]);
+  useEffect(
+    () => slide.goTo(stopDp, reducedMotion),
+    [slide, stopDp, reducedMotion],
+  );
 
-  const height = useAnimatedStyle(() => ({
-    height: heightDp.get() + OVERHANG_DP,
-  }));
+  // A drag may end at the stop where it began, and the sheet must still go back.
+  const onSettle = useCallback(
+    (next: SheetStop) => {
+      slide.goTo({lowered, resting, raised}[next], reducedMotion);
+      onStop(next);
+    },
+    [slide, lowered, resting, raised, reducedMotion, onStop],
+  );
 
   return (
-    <Animated.View style={[styles.frame, height]}>
+    <Animated.View style={[styles.frame, {height}]}>
       <View style={styles.panel}>{children}</View>
-      <SheetHandle
-        {...heightsDp}
-        heightDp={heightDp}
-        stop={stop}
-        onStop={onStop}
-      />
+      <SheetHandle {...heightsDp} slide={slide} stop={stop} onStop={onSettle} />
     </Animated.View>
   );
 };

@@ -1,10 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Animated, {type CSSTransitionProperties} from 'react-native-reanimated';
+import {Animated, StyleSheet, View} from 'react-native';
 import {palette, radius, space, type ColorName} from '../../assets/theme';
+import {OFF_THREAD} from '../../utils/motion';
 import BareInput, {type BareInputProps} from './BareInput';
 import IconButton from './IconButton';
 import Txt from './Txt';
@@ -22,9 +22,14 @@ export interface TextFieldProps extends Omit<
 
 const HEIGHT_DP = 54;
 
-const glide: CSSTransitionProperties = {
-  transitionProperty: 'transform',
-  transitionDuration: 140,
+const useGlideTo = (toValue: number) => {
+  const [value] = useState(() => new Animated.Value(toValue));
+  useEffect(
+    () =>
+      Animated.timing(value, {...OFF_THREAD, toValue, duration: 140}).start(),
+    [value, toValue],
+  );
+  return value;
 };
 
 /** An outlined input whose label floats up to its border. */
@@ -40,6 +45,7 @@ const TextField = ({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const floating = focused || Boolean(input.value);
+  const translateY = useGlideTo(floating ? -HEIGHT_DP / 2 - 1 : 0);
   const accent: ColorName | undefined = error
     ? 'red'
     : focused
@@ -72,11 +78,7 @@ const TextField = ({
         )}
         <Animated.View
           aria-hidden
-          style={[
-            styles.labelLine,
-            glide,
-            {transform: [{translateY: floating ? -HEIGHT_DP / 2 - 1 : 0}]},
-          ]}>
+          style={[styles.labelLine, {transform: [{translateY}]}]}>
           <Txt
             variant={floating ? 'caption' : 'body'}
             color={accent ?? 'muted'}

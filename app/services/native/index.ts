@@ -1,6 +1,6 @@
-import {getVersion} from 'react-native-device-info';
 import {findBestLanguageTag} from 'react-native-localize';
 import type {Services} from '..';
+import {version} from '../../package.json';
 import DayPicker from './DayPicker';
 import {files} from './files';
 import Gradient from './Gradient';
@@ -22,7 +22,7 @@ const prefersArabic = () =>
 
 export const createNativeServices = (): Services => ({
   server: {url: readServerUrl()},
-  appVersion: getVersion(),
+  appVersion: version,
   phoneLanguage: prefersArabic() ? 'ar' : 'en',
   files,
   location,
