@@ -5,32 +5,9 @@ import Notifier from '../components/root/Notifier';
 import {useFormat} from '../context/FormatContext';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsRestored, selectUser} from '../redux/selectors';
-import AddDeviceScreen from '../screens/AddDeviceScreen';
-import CamelDetailScreen from '../screens/CamelDetailScreen';
-import CamelFormScreen from '../screens/CamelFormScreen';
-import ChangePasswordScreen from '../screens/ChangePasswordScreen';
-import CompareScreen from '../screens/CompareScreen';
-import DeleteAccountScreen from '../screens/DeleteAccountScreen';
-import DeviceDetailScreen from '../screens/DeviceDetailScreen';
-import FitDeviceScreen from '../screens/FitDeviceScreen';
 import LaunchScreen from '../screens/LaunchScreen';
-import LiveRaceScreen from '../screens/LiveRaceScreen';
-import NoteFormScreen from '../screens/NoteFormScreen';
-import PhoneSetupScreen from '../screens/PhoneSetupScreen';
-import QuickRunScreen from '../screens/QuickRunScreen';
-import RaceBuilderScreen from '../screens/RaceBuilderScreen';
-import RaceScreen from '../screens/RaceScreen';
-import RankingScreen from '../screens/RankingScreen';
-import RaceResultsScreen from '../screens/RaceResultsScreen';
-import RegisterScreen from '../screens/RegisterScreen';
-import ReplayScreen from '../screens/ReplayScreen';
-import ResetPasswordScreen from '../screens/ResetPasswordScreen';
-import RoundFormScreen from '../screens/RoundFormScreen';
-import RunPickerScreen from '../screens/RunPickerScreen';
-import SignInScreen from '../screens/SignInScreen';
-import SupportScreen from '../screens/SupportScreen';
-import UnsentEditsScreen from '../screens/UnsentEditsScreen';
 import {rootNavigator, Stack} from './routes';
+import * as screens from './screens';
 import TabNavigator from './TabNavigator';
 
 const theme = {
@@ -62,44 +39,56 @@ const RootNavigator = () => {
           {signedIn ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="CamelDetail" component={CamelDetailScreen} />
-              <Stack.Screen name="CamelForm" component={CamelFormScreen} />
-              <Stack.Screen name="NoteForm" component={NoteFormScreen} />
-              <Stack.Screen name="Ranking" component={RankingScreen} />
-              <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+              <Stack.Screen
+                name="CamelDetail"
+                component={screens.CamelDetail}
+              />
+              <Stack.Screen name="CamelForm" component={screens.CamelForm} />
+              <Stack.Screen name="NoteForm" component={screens.NoteForm} />
+              <Stack.Screen name="Ranking" component={screens.Ranking} />
+              <Stack.Screen name="AddDevice" component={screens.AddDevice} />
               <Stack.Screen
                 name="DeviceDetail"
-                component={DeviceDetailScreen}
+                component={screens.DeviceDetail}
               />
-              <Stack.Screen name="FitDevice" component={FitDeviceScreen} />
-              <Stack.Screen name="PhoneSetup" component={PhoneSetupScreen} />
-              <Stack.Screen name="Race" component={RaceScreen} />
-              <Stack.Screen name="RaceBuilder" component={RaceBuilderScreen} />
-              <Stack.Screen name="RoundForm" component={RoundFormScreen} />
-              <Stack.Screen name="QuickRun" component={QuickRunScreen} />
-              <Stack.Screen name="LiveRace" component={LiveRaceScreen} />
-              <Stack.Screen name="RaceResults" component={RaceResultsScreen} />
-              <Stack.Screen name="Compare" component={CompareScreen} />
-              <Stack.Screen name="RunPicker" component={RunPickerScreen} />
-              <Stack.Screen name="Replay" component={ReplayScreen} />
+              <Stack.Screen name="FitDevice" component={screens.FitDevice} />
+              <Stack.Screen name="PhoneSetup" component={screens.PhoneSetup} />
+              <Stack.Screen name="Race" component={screens.Race} />
+              <Stack.Screen
+                name="RaceBuilder"
+                component={screens.RaceBuilder}
+              />
+              <Stack.Screen name="RoundForm" component={screens.RoundForm} />
+              <Stack.Screen name="QuickRun" component={screens.QuickRun} />
+              <Stack.Screen name="LiveRace" component={screens.LiveRace} />
+              <Stack.Screen
+                name="RaceResults"
+                component={screens.RaceResults}
+              />
+              <Stack.Screen name="Compare" component={screens.Compare} />
+              <Stack.Screen name="RunPicker" component={screens.RunPicker} />
+              <Stack.Screen name="Replay" component={screens.Replay} />
               <Stack.Screen
                 name="ChangePassword"
-                component={ChangePasswordScreen}
+                component={screens.ChangePassword}
               />
               <Stack.Screen
                 name="DeleteAccount"
-                component={DeleteAccountScreen}
+                component={screens.DeleteAccount}
               />
-              <Stack.Screen name="Support" component={SupportScreen} />
-              <Stack.Screen name="UnsentEdits" component={UnsentEditsScreen} />
+              <Stack.Screen name="Support" component={screens.Support} />
+              <Stack.Screen
+                name="UnsentEdits"
+                component={screens.UnsentEdits}
+              />
             </>
           ) : (
             <>
-              <Stack.Screen name="SignIn" component={SignInScreen} />
-              <Stack.Screen name="Register" component={RegisterScreen} />
+              <Stack.Screen name="SignIn" component={screens.SignIn} />
+              <Stack.Screen name="Register" component={screens.Register} />
               <Stack.Screen
                 name="ResetPassword"
-                component={ResetPasswordScreen}
+                component={screens.ResetPassword}
               />
             </>
           )}

@@ -1,10 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import CamelsScreen from '../screens/CamelsScreen';
-import DevicesScreen from '../screens/DevicesScreen';
-import MapScreen from '../screens/MapScreen';
-import RacesScreen from '../screens/RacesScreen';
-import SettingsScreen from '../screens/SettingsScreen';
 import type {TabRoutes} from './routes';
+import * as screens from './screens';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -14,10 +11,10 @@ const TabNavigator = () => (
     tabBar={bar => <TabBar {...bar} />}
     screenOptions={{headerShown: false}}>
     <Tab.Screen name="Camels" component={CamelsScreen} />
-    <Tab.Screen name="Races" component={RacesScreen} />
-    <Tab.Screen name="Map" component={MapScreen} />
-    <Tab.Screen name="Devices" component={DevicesScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Screen name="Races" component={screens.Races} />
+    <Tab.Screen name="Map" component={screens.Map} />
+    <Tab.Screen name="Devices" component={screens.Devices} />
+    <Tab.Screen name="Settings" component={screens.Settings} />
   </Tab.Navigator>
 );
 
