@@ -1,4 +1,5 @@
 import {foldTyping, speedIn, type Language, type SpeedUnit} from '@midmar/core';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import moment from 'moment';
 import 'moment/locale/ar-ly';
 import {translators} from '../locales';
@@ -14,6 +15,8 @@ const DIRECTIONS = {en: 'ltr', ar: 'rtl'} as const;
 
 /** Epoch milliseconds, an ISO time or a `YYYY-MM-DD` day. */
 type When = number | string;
+
+type Unit = SpeedUnit | 'm' | 'km' | 's' | 'min' | 'h';
 
 /** The calendar day in the phone's time zone, as the server stores it. */
 export const dayOf = (when: When): string => moment(when).format('YYYY-MM-DD');
@@ -33,10 +36,9 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
   const {t} = translators[language];
   const local = (when: When) => moment(when).locale(MOMENT_LOCALES[language]);
   const number = (value: number) => grouped.format(value);
-  const measure = (
-    value: string | number,
-    unit: SpeedUnit | 'm' | 'km' | 's' | 'min' | 'h',
-  ) => `${value}\u00a0${t(`units.${unit}`)}`;
+  const symbolOf = weakMapMemoize((unit: Unit) => t(`units.${unit}`));
+  const measure = (value: string | number, unit: Unit) =>
+    `${value}\u00a0${symbolOf(unit)}`;
   const inSpeedUnit = (speedMs: number) => speedIn(speedUnit, speedMs);
   const speedValue = (speedMs: number) => tenths(inSpeedUnit(speedMs));
   const metres = (distanceM: number) =>

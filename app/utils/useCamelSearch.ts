@@ -7,7 +7,7 @@ import {
   type Sex,
 } from '@midmar/core';
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useMemo, useReducer} from 'react';
+import {useEffect, useMemo, useReducer} from 'react';
 import {useThisYear} from './useCamelWords';
 
 interface Wanted {
@@ -25,6 +25,21 @@ const searchTextOf = weakMapMemoize((camel: Camel) =>
     .join(' '),
 );
 
+const FOLDED_AT_ONCE = 250;
+const BETWEEN_FOLDS_MS = 50;
+
+/** Folds a few at a time once the list is drawn, so that neither the start nor the first key waits for it. */
+const foldAhead = (camels: readonly Camel[]) => {
+  const waiting = [...camels];
+  const timer = setInterval(() => {
+    waiting.splice(0, FOLDED_AT_ONCE).forEach(camel => searchTextOf(camel));
+    if (waiting.length === 0) {
+      clearInterval(timer);
+    }
+  }, BETWEEN_FOLDS_MS);
+  return () => clearInterval(timer);
+};
+
 /** Narrows camels by name, microchip or registration number, age class and sex, and keeps their order. */
 export const useCamelSearch = (camels: readonly Camel[]) => {
   const thisYear = useThisYear();
@@ -33,35 +48,25 @@ export const useCamelSearch = (camels: readonly Camel[]) => {
     ANY_CAMEL,
   );
 
-  // Folded ahead of the first keystroke, which then only compares.
-  const entries = useMemo(
-    () =>
-      camels.map(camel => ({
-        camel,
-        text: searchTextOf(camel),
-        ageClass: ageClassOf(camel, thisYear),
-      })),
-    [camels, thisYear],
-  );
+  useEffect(() => foldAhead(camels), [camels]);
 
   const matches = useMemo(() => {
+    const {ageClass, sex} = wanted;
     const folded = foldForSearch(wanted.query);
-    return entries
-      .filter(
-        ({camel, text, ageClass}) =>
-          text.includes(folded) &&
-          ageClass === (wanted.ageClass ?? ageClass) &&
-          camel.sex === (wanted.sex ?? camel.sex),
-      )
-      .map(({camel}) => camel);
-  }, [entries, wanted]);
+    return camels.filter(
+      camel =>
+        (!folded || searchTextOf(camel).includes(folded)) &&
+        (!ageClass || ageClassOf(camel, thisYear) === ageClass) &&
+        (!sex || camel.sex === sex),
+    );
+  }, [camels, thisYear, wanted]);
 
   const ageClasses = useMemo(() => {
-    const held = new Set(entries.map(({ageClass}) => ageClass));
+    const held = new Set(camels.map(camel => ageClassOf(camel, thisYear)));
     return AGE_CLASSES.filter(
       each => held.has(each) || each === wanted.ageClass,
     );
-  }, [entries, wanted.ageClass]);
+  }, [camels, thisYear, wanted.ageClass]);
 
   const {query, ...chosen} = wanted;
   return {

@@ -1,6 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {radius, space, tones, type Tone} from '../../assets/theme';
+import {stylesFrom} from '../../utils/stylesFrom';
 import Icon from './Icon';
 import Row from './Row';
 import Txt from './Txt';
@@ -13,7 +15,7 @@ interface PillProps {
 
 /** A short status. Put it in a `Row`, or it takes the full width. */
 const Pill = ({text, tone = 'neutral', icon}: PillProps) => (
-  <Row gap="xs" style={[styles.pill, {backgroundColor: tones[tone].ground}]}>
+  <Row gap="xs" style={[styles.pill, grounds[tone]]}>
     {icon && <Icon icon={icon} color={tones[tone].text} size={14} />}
     <Txt
       variant="caption"
@@ -25,6 +27,8 @@ const Pill = ({text, tone = 'neutral', icon}: PillProps) => (
   </Row>
 );
 
+const grounds = stylesFrom(tones, ({ground}) => ({backgroundColor: ground}));
+
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
@@ -35,4 +39,4 @@ const styles = StyleSheet.create({
   text: {flexShrink: 1},
 });
 
-export default Pill;
+export default memo(Pill);

@@ -1,5 +1,6 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {space} from '../../assets/theme';
+import {stylesFrom} from '../../utils/stylesFrom';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof space;
@@ -13,7 +14,7 @@ const Row = ({gap = 'sm', spread, wrap, style, ...view}: RowProps) => (
   <View
     style={[
       styles.row,
-      {columnGap: space[gap]},
+      gaps[gap],
       spread && styles.spread,
       wrap && styles.wrap,
       style,
@@ -21,6 +22,8 @@ const Row = ({gap = 'sm', spread, wrap, style, ...view}: RowProps) => (
     {...view}
   />
 );
+
+const gaps = stylesFrom(space, columnGap => ({columnGap}));
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},

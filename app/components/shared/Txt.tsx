@@ -1,6 +1,8 @@
-import {Platform, Text, type TextProps} from 'react-native';
+import {memo} from 'react';
+import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
 import {fonts, palette, typeScale, type ColorName} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
+import {stylesFrom} from '../../utils/stylesFrom';
 
 interface TxtProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -23,17 +25,26 @@ const Txt = ({
   <Text
     maxFontSizeMultiplier={2}
     style={[
-      typeScale[variant],
-      weight && {fontFamily: fonts[weight]},
-      {
-        color: palette[color],
-        textAlign: centered ? 'center' : START,
-        writingDirection: useFormat().direction,
-      },
+      variants[variant],
+      weight && weights[weight],
+      colors[color],
+      centered ? styles.centered : styles.fromStart,
+      styles[useFormat().direction],
       style,
     ]}
     {...text}
   />
 );
 
-export default Txt;
+const variants = stylesFrom(typeScale, scale => ({...scale}));
+const weights = stylesFrom(fonts, fontFamily => ({fontFamily}));
+const colors = stylesFrom(palette, color => ({color}));
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+  fromStart: {textAlign: START},
+  ltr: {writingDirection: 'ltr'},
+  rtl: {writingDirection: 'rtl'},
+});
+
+export default memo(Txt);

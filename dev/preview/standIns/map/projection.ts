@@ -33,11 +33,21 @@ export const project = ({lat, lng}: LatLng): Point => ({
   y: RADIUS_M * (mercator(START_LINE.lat) - mercator(lat)),
 });
 
+const svgPoints = new WeakMap<LatLng, string>();
+
+/** Remembered, since a trail is drawn anew for each point that it gains. */
+const svgPointOf = (place: LatLng) => {
+  let text = svgPoints.get(place);
+  if (!text) {
+    const {x, y} = project(place);
+    text = `${x.toFixed(1)},${y.toFixed(1)}`;
+    svgPoints.set(place, text);
+  }
+  return text;
+};
+
 export const svgPointsOf = (places: LatLng[]) =>
-  places
-    .map(project)
-    .map(({x, y}) => `${x.toFixed(1)},${y.toFixed(1)}`)
-    .join(' ');
+  places.map(svgPointOf).join(' ');
 
 /** Centres the box in the part of the map that the insets leave in sight. */
 export const fitted = (
