@@ -12,10 +12,13 @@ const HERMESC = path.join(
 
 const NOT_SHIPPED = /^(dev|server|e2e|bench|app\/__tests__)\//;
 
+export const BUNDLE_LIMIT_BYTES = 3_500_000;
+
 export interface Bundle {
+  file: string;
+  bytes: number;
   code: string;
   sourceMap: string;
-  bytecodeBytes: number;
 }
 
 export const buildBundle = async (
@@ -31,20 +34,24 @@ export const buildBundle = async (
     'bundle-output': output,
     'sourcemap-output': `${output}.map`,
   });
-  await run(HERMESC, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-out',
-    `${output}.hbc`,
-    output,
-  ]);
   return {
+    file: output,
+    bytes: statSync(output).size,
     code: readText(output),
     sourceMap: readText(`${output}.map`),
-    bytecodeBytes: statSync(`${output}.hbc`).size,
   };
 };
+
+/** Gives the size of the bytecode. */
+export const compileBundle = async ({file}: Bundle) => {
+  await run(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${file}.hbc`, file]);
+  return statSync(`${file}.hbc`).size;
+};
+
+export const findExcess = ({bytes}: Bundle) =>
+  bytes > BUNDLE_LIMIT_BYTES
+    ? [`The bundle is ${bytes - BUNDLE_LIMIT_BYTES} bytes over its limit.`]
+    : [];
 
 export const findLeaks = ({code, sourceMap}: Bundle) => [
   ...(JSON.parse(sourceMap) as {sources: string[]}).sources

@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {checkAndroid} from './android.ts';
-import {buildBundle, findLeaks} from './bundle.ts';
+import {buildBundle, compileBundle, findExcess, findLeaks} from './bundle.ts';
 import {checkIos} from './ios.ts';
 import {autolink, findUngenerated, findUnlinked} from './linking.ts';
 import {describeSizes} from './sizes.ts';
@@ -31,7 +31,11 @@ try {
       await findUngenerated(libraries, platform, folder),
     );
     const bundle = await buildBundle(platform, folder);
-    report(`${platform} bundle: ${describeSizes(bundle)}`, findLeaks(bundle));
+    const sizes = describeSizes(bundle, await compileBundle(bundle));
+    report(`${platform} bundle: ${sizes}`, [
+      ...findLeaks(bundle),
+      ...findExcess(bundle),
+    ]);
   }
 } finally {
   rmSync(folder, {recursive: true});

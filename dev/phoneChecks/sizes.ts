@@ -25,9 +25,9 @@ const bytesByPackage = ({code, sourceMap}: Bundle) => {
   return [...totals].sort(([, a], [, b]) => b - a);
 };
 
-export const describeSizes = (bundle: Bundle) =>
+export const describeSizes = (bundle: Bundle, bytecodeBytes: number) =>
   [
-    `${kilobytes(Buffer.byteLength(bundle.code))} minified, ${kilobytes(bundle.bytecodeBytes)} as bytecode`,
+    `${kilobytes(bundle.bytes)} minified, ${kilobytes(bytecodeBytes)} as bytecode`,
     ...bytesByPackage(bundle)
       .slice(0, PACKAGES_SHOWN)
       .map(([name, bytes]) => `${kilobytes(bytes).padStart(10)}  ${name}`),
