@@ -69,13 +69,18 @@ test('a trigger strikes once, waits out the whip interval, and says how it faile
   phone,
   page,
 }) => {
-  const {button, status, history, simulate, link, device} = await openDevice(
+  const {button, status, history, simulate, link} = await openDevice(
     {owner, phone},
     'robot',
   );
   const triggers = history.filter({hasText: 'Trigger'});
-  await owner.api.devices.update(device.id, {settings: {whipIntervalS: 55}});
-  await expect(page.getByText(/^55\ss$/)).toBeVisible();
+  await button(/^Whip interval/).click();
+  await page.getByLabel('Time in seconds').fill('61');
+  await button('Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter 60 or less');
+  await page.getByLabel('Time in seconds').fill('٥٩');
+  await button('Save').click();
+  await expect(page.getByText(/^59\ss$/)).toBeVisible();
   const robot = simulate();
   const strikes = [];
   robot.on('obeyed', ({kind, payload}) => {
@@ -120,6 +125,16 @@ test('a trigger strikes once, waits out the whip interval, and says how it faile
   await expect(status).toHaveText('Acknowledged');
   await expect(triggers).toHaveCount(4);
   expect(strikes).toEqual([2, 2]);
+
+  await server.skip(60_000);
+  await page.route('**/commands', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button('Trigger').click();
+  await expect(page.getByRole('alert')).toContainText('may have fired');
+  await expect(triggers).toHaveCount(5);
+  await expect.poll(() => strikes).toEqual([2, 2, 2]);
 
   await server.skip(60_000);
   await expect(button('Trigger')).toBeEnabled();

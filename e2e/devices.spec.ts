@@ -32,6 +32,41 @@ test('the list follows a device, which cannot leave a live round', async ({
   expect(await owner.api.devices.list()).toEqual([]);
 });
 
+test('a device is added from a camel’s page, and comes off from either page', async ({
+  server,
+  owner,
+  phone,
+  page,
+}) => {
+  const sabha = await owner.addCamel('Sabha');
+  const {serial} = await server.provision();
+  const button = (name: string | RegExp) =>
+    page.getByRole('button', {name}).last();
+  const expectWornBy = (camelId: string | null) =>
+    expect.poll(() => owner.api.devices.list()).toMatchObject([{camelId}]);
+
+  await phone.signIn();
+  await button('Sabha').click();
+  await button('Fit a device').click();
+  await button('Add device').click();
+  await page.getByLabel('Serial number').fill(serial);
+  await button(/^Add$/).click();
+  await expectWornBy(sabha.id);
+
+  await button('Change device').click();
+  await button('Take the device off').click();
+  await expectWornBy(null);
+
+  await button('Fit a device').click();
+  await button('Not fitted').click();
+  await expectWornBy(sabha.id);
+  await button('Tracker 1').click();
+  await button(/^Change$/).click();
+  await button('Take the device off').click();
+  await expect(button('Fit to a camel')).toBeVisible();
+  await expectWornBy(null);
+});
+
 test('a phone reports to the address that the app shows, until its secret is renewed', async ({
   owner,
   phone,

@@ -33,7 +33,7 @@ const TriggerDock = ({device, latest}: TriggerDockProps) => {
   const textOf = useFailureText();
   const now = useServerNow();
   const {send, command, offline, busy} = useCommander(device.id);
-  const {whipLevel = 0} = device.settings;
+  const {whipLevel = 0, whipIntervalS = 0} = device.settings;
   const waitS = Math.max(
     whipWaitS(command, device.settings, now),
     whipWaitS(latest, device.settings, now),
@@ -46,7 +46,9 @@ const TriggerDock = ({device, latest}: TriggerDockProps) => {
       return t('devices.commands.offline');
     }
     if (waitS > 0 && !busy) {
-      return t('devices.trigger.wait', {span: format.seconds(waitS, 0)});
+      // The clock's last tick can be older than the trigger.
+      const shownS = Math.min(waitS, whipIntervalS);
+      return t('devices.trigger.wait', {span: format.seconds(shownS, 0)});
     }
     return whipLevel > 0
       ? t('devices.trigger.level', {level: whipLevel})

@@ -1,4 +1,4 @@
-import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
+import {useTabBarHeight} from '@react-navigation/bottom-tabs';
 import Layers from 'lucide-react-native/icons/layers';
 import Scan from 'lucide-react-native/icons/scan';
 import {useState} from 'react';
@@ -31,7 +31,7 @@ const StableMap = ({whereabouts, own}: StableMapProps) => {
   } = useStableMap(whereabouts, own.position);
   const [satellite, setSatellite] = useState(false);
   // The card's foot lies over the tabs.
-  const tabsDp = useBottomTabBarHeight();
+  const tabsDp = useTabBarHeight();
   const [cardDp, setCardDp] = useState(tabsDp);
 
   return (
