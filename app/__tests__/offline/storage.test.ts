@@ -75,7 +75,19 @@ test('2,000 camels and years of results stay within the limits of Android, the l
     camelIds,
   }));
   const field = camelIds.map(camelId => ({...stats[0], camelId}));
-  const form = {lastRunAt: null, distances: field};
+  const lastRunAt = rounds[0].startedAt;
+  const best = {roundId: round.id, startedAt: lastRunAt, timeS: 447.912};
+  const times = {best, trend: Array(20).fill(best)};
+  const form = {
+    lastRunAt,
+    distances: [2000, 5000].map(distanceM => ({
+      distanceM,
+      runCount: 20,
+      lastRunAt,
+      running: times,
+      elapsed: times,
+    })),
+  };
   phone.dispatch(
     recordsReceived({
       camels: {put: camels},
@@ -100,6 +112,8 @@ test('2,000 camels and years of results stay within the limits of Android, the l
   expect(storage.usedBytes()).toBeLessThan(5_500_000);
   expect(phone.select(selectors.selectCamels)).toHaveLength(2002);
   expect(phone.select(selectors.selectUnsentCount)).toBe(1);
+  const {forms} = phone.store.getState().records;
+  expect(Object.keys(forms).length).toBeGreaterThan(200);
   const statsOf = ({id}) => phone.select(selectors.selectStatsOfRound, id);
   expect(statsOf(rounds[0])).toHaveLength(35);
   expect(statsOf(rounds.at(-1))).toBeUndefined();
