@@ -1,4 +1,5 @@
 import {expect, expectAccessible, test} from './support';
+import {startLiveRound} from './support/live.ts';
 
 test('a race is planned offline, and reaches the server as it was left', async ({
   owner,
@@ -83,6 +84,30 @@ test('a race is planned offline, and reaches the server as it was left', async (
   await button('Delete').click();
   await expect(page.getByText('No races yet')).toBeVisible();
   await expect.poll(() => owner.api.races.list()).toEqual([]);
+});
+
+test('with no break seen, the picker ranks by time from Start, as Ranking does', async ({
+  server,
+  owner,
+  phone,
+  page,
+}) => {
+  const {runners, skipTo} = await startLiveRound(
+    server,
+    owner,
+    ['Sabha'],
+    2000,
+  );
+  await skipTo(210);
+  await runners[0].gallop(0, 210);
+
+  await phone.signIn();
+  await phone.openTab('Races');
+  await page.getByRole('button', {name: 'Quick run'}).click();
+  await page.getByRole('button', {name: 'Choose camels'}).click();
+
+  await expect(page.getByText(/best time from Start at 2\skm/)).toBeVisible();
+  await expect(page.getByRole('checkbox')).toContainText('No. 1 · 3:20.0');
 });
 
 test.describe('in Arabic, just after midnight', () => {
