@@ -1,5 +1,10 @@
 import {setInterval} from 'node:timers/promises';
-import {type DeviceSettings, metresBetween, type Place} from '@midmar/core';
+import {
+  type DeviceSettings,
+  LOW_BATTERY_PCT,
+  metresBetween,
+  type Place,
+} from '@midmar/core';
 import {clientOf} from '@midmar/server/testing/client';
 import {delay, noop} from 'es-toolkit';
 import {type RecordedFix, SimulatedDevice} from '../simulator/index.ts';
@@ -14,6 +19,8 @@ const STAND_MS = 11_000;
 /** Across a shorter silence, a jump would be taken for part of a run. */
 const JUST_SEEN_MS = 120_000;
 const TRACK_WIDTH_M = 40;
+/** For a worn-out battery to lose 1% in a round. */
+const DRAIN_MS = 1500;
 
 interface LiveRound {
   id: string;
@@ -60,7 +67,7 @@ const switchOn = async ({url, database, clock}: DemoServer, unit: DemoUnit) => {
   });
   device.firmware.reporting = memory?.reporting ?? true;
   const link = clientOf(url, unit.secret).api.deviceLink;
-  return {serial: unit.serial, mount, device: device.start(), link};
+  return {...unit, mount, device: device.start(), link};
 };
 
 /** Keeps the demo's devices reporting, and runs their camels in any round that starts. */
@@ -112,16 +119,34 @@ export const startRaceDay = async (
         .map(({link}) => link.report({})),
     );
 
+  const drainBatteries = () => {
+    const running = [...racing.values()].flat();
+    for (const {
+      wornOut,
+      mount,
+      device: {firmware},
+    } of live) {
+      if (
+        wornOut &&
+        running.includes(mount) &&
+        firmware.batteryPct >= LOW_BATTERY_PCT
+      ) {
+        firmware.batteryPct -= 1;
+      }
+    }
+  };
+
   const stopping = new AbortController();
-  const every = async (ms: number, work: () => Promise<unknown>) => {
+  const every = async (ms: number, work: () => unknown) => {
     for await (const turn of setInterval(ms, work, {signal: stopping.signal})) {
       // The server logs an outage itself, and the next turn tries again.
-      await turn().catch(noop);
+      await Promise.resolve(turn()).catch(noop);
     }
   };
   const loops = Promise.allSettled([
     every(WATCH_EVERY_MS, followRounds),
     every(HEARTBEAT_MS, sendHeartbeats),
+    every(DRAIN_MS, drainBatteries),
   ]);
 
   return {

@@ -3,6 +3,8 @@ import type {HardwareType, Sex} from '@midmar/core';
 export interface DemoDevice {
   type: HardwareType;
   batteryPct: number;
+  /** Its battery runs low during its first round. */
+  wornOut?: boolean;
   /** It stays at the camp, switched off. */
   offline?: boolean;
 }
@@ -69,7 +71,7 @@ export const RUNNERS: Runner[] = [
     breed: 'عمانية، حمراء',
     coat: '#7A3418',
     field: 'laqaya',
-    device: {type: 'trackerBPlus', batteryPct: 93},
+    device: {type: 'trackerBPlus', batteryPct: 38, wornOut: true},
     paceKmh: 38.7,
     gainKmh: 0.25,
   },
