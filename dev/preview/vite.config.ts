@@ -23,6 +23,7 @@ export default defineConfig({
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
   build: {
     reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
     // One bundle, as on a phone, so that a screen also opens for the first time offline.
     rolldownOptions: {output: {codeSplitting: false}},
   },

@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit';
+import {memo} from 'react';
 import {placeOnOval} from '../../../simulator/oval.ts';
 import {svgPointsOf} from './projection';
 
@@ -16,4 +17,4 @@ const Ground = () => (
   </>
 );
 
-export default Ground;
+export default memo(Ground);
