@@ -34,8 +34,18 @@ const standingsOf = ({lanes, startedAt, endedAt}: Snapshot, now: number) =>
 const pointsOf = ({id: roundId, lanes, points}: Snapshot) =>
   points.map(([seq, lane, trailIndex, t, lat, lng, speedMs, distanceM]) => {
     const {camelId, deviceId} = lanes[lane] as Lane;
-    const place = {t, lat, lng, speedMs, distanceM, trailIndex};
-    return {roundId, deviceId, camelId, seq, ...place};
+    return {
+      roundId,
+      deviceId,
+      camelId,
+      seq,
+      t,
+      lat,
+      lng,
+      speedMs,
+      distanceM,
+      trailIndex,
+    };
   });
 
 const feedOf = (snapshot: Snapshot, now: number) => {
