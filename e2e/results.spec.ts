@@ -81,7 +81,7 @@ test('results show the order of finish, and say which cannot be trusted', async 
       /^1Sabha2:58\.5.*New best running time$/,
       /^2Wadha\+.*Gap in recording$/,
       /^3deleted camel\+.*No fix at Start$/,
-      /^–Mayyas610\sm.*Did not finish$/,
+      /^–Mayyas610\sm.*Did not finishGap in recording$/,
       /^–Al DhabiNo data$/,
     ]);
     await expectAccessible(page);
@@ -105,9 +105,10 @@ test('results show the order of finish, and say which cannot be trusted', async 
     await expect(page.getByRole('alert')).toContainText('No fix at Start');
     await expect(button(page, 'Add note')).toBeHidden();
     await button(page, 'Next camel').click();
-    await expect(page.getByRole('alert')).toHaveText(
+    await expect(page.getByRole('alert')).toHaveText([
       'Did not finish. The round ended with 610 m of 1,700 m recorded.',
-    );
+      /^Gap in recording/,
+    ]);
     await snap(page, 'results-unfinished');
     await button(page, 'Next camel').click();
     await expect(page.getByRole('alert')).toContainText('No data');
@@ -152,6 +153,14 @@ test('offline, results stay readable and are shared as a picture', async ({
   await phone.signIn();
   await openResults(phone, round);
 
+  // The cache is written a moment after the screen is drawn.
+  for (const cached of ['Winter Cup', 'Round 1', 'topSpeedMs']) {
+    await expect
+      .poll(async () =>
+        JSON.stringify(await page.context().storageState({indexedDB: true})),
+      )
+      .toContain(cached);
+  }
   await phone.goOffline();
   await page.reload();
   await phone.openTab('Races');
