@@ -23,7 +23,12 @@ const SlidingSheet = ({
   const stopDp = heightsDp[stop];
   const reducedMotion = useReducedMotion();
   const [slide] = useState(() => createSlide(stopDp));
-  const [height] = useState(() => Animated.add(slide.heightDp, OVERHANG_DP));
+  const [height] = useState(() =>
+    slide.heightDp.interpolate({
+      inputRange: [0, 1],
+      outputRange: [OVERHANG_DP, OVERHANG_DP + 1],
+    }),
+  );
 
   useEffect(
     () => slide.goTo(stopDp, reducedMotion),
