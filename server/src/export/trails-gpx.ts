@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import XMLBuilder from 'fast-xml-builder';
 import type {EntityManager} from 'typeorm';
 import {isoOf} from '../database/iso-sql.ts';
@@ -5,7 +6,7 @@ import type {ExportedRound} from './exported-round.ts';
 
 interface Trail {
   lane: number;
-  pointsXml: string;
+  points: [lat: number, lng: number, time: string][];
 }
 
 const xml = new XMLBuilder({
@@ -17,15 +18,18 @@ const xml = new XMLBuilder({
 /** Names hold no control characters, which leaves two that XML forbids. */
 const asXmlText = (name: string) => name.replace(/[\ufffe\uffff]/g, '\ufffd');
 
-const degreesOf = (column: string) => `(${column} * 1e7)::bigint * 0.0000001`;
-
-// A point holds only digits. The builder would stall the process for a fifth of a second over a full round's.
 const TRAILS = `
-  SELECT lane, string_agg(
-    '<trkpt lat="' || ${degreesOf('lat')} || '" lon="' || ${degreesOf('lng')} || '"><time>' || ${isoOf('t')} || '</time></trkpt>',
-    '' ORDER BY seq
-  ) AS "pointsXml"
+  SELECT lane, json_agg(json_build_array(lat, lng, ${isoOf('t')}) ORDER BY seq) AS points
   FROM round_points WHERE "roundId" = $1 GROUP BY lane ORDER BY lane`;
+
+const segmentOf = (points: Trail['points']) =>
+  xml.build({
+    trkpt: points.map(([lat, lng, time]) => ({
+      '@lat': lat.toFixed(7),
+      '@lon': lng.toFixed(7),
+      time,
+    })),
+  });
 
 /** GPX 1.1, with one track for each camel that has points. */
 export const trailsGpx = async (
@@ -33,6 +37,15 @@ export const trailsGpx = async (
   {race, round, nameOf}: ExportedRound,
 ): Promise<string> => {
   const trails = await manager.query<Trail[]>(TRAILS, [round.id]);
+  const tracks = [];
+  for (const {lane, points} of trails) {
+    tracks.push({
+      name: asXmlText(nameOf(round.camelIds[lane] as string)),
+      trkseg: segmentOf(points),
+    });
+    // A full field written at once would hold up every other request.
+    await nextTurn();
+  }
   return xml.build({
     '?xml': {'@version': '1.0', '@encoding': 'UTF-8'},
     gpx: {
@@ -44,10 +57,7 @@ export const trailsGpx = async (
         desc: asXmlText(race.name),
         time: round.startedAt?.toISOString(),
       },
-      trk: trails.map(({lane, pointsXml}) => ({
-        name: asXmlText(nameOf(round.camelIds[lane] as string)),
-        trkseg: pointsXml,
-      })),
+      trk: tracks,
     },
   });
 };
