@@ -1,7 +1,7 @@
 import type {RefObject} from 'react';
 import type {View} from 'react-native';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: ArrayBuffer;

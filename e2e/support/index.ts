@@ -7,7 +7,7 @@ import {type Server, startServer} from './server.ts';
 export {resetCodeIn} from '@midmar/server/testing/mail';
 export {expectAccessible, snap} from './looks.ts';
 export {fixAt} from './owner.ts';
-export {expect, type Owner, type Phone, type Server};
+export {expect, type Phone, type Server};
 
 interface Fixtures {
   /** Of both the phone and the account. */

@@ -8,7 +8,7 @@ export const MAX_COMPARED_RUNS = 4;
 type Span = Pick<Stretch, 'fromM' | 'lengthM'>;
 type Timing = Pick<Stretch, 'timeS' | 'estimated'>;
 
-export interface ComparedTime extends Timing {
+interface ComparedTime extends Timing {
   /** Zero for the fastest. Null where no winner can be named. */
   behindS: number | null;
 }

@@ -14,5 +14,3 @@ export const records = {
   shared: [] as {name: string; mimeType: string}[],
   keepAwakeHolds: 0,
 };
-
-export type PhoneRecords = typeof records;
