@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import type {MaybeId} from '../../models/records';
 import {selectCamel, selectIsOffline} from '../selectors';
 import {ignore} from '../sync/background';
@@ -13,12 +13,14 @@ const usePhotoFile = (photoUrl: string | null | undefined, size: PhotoSize) => {
   const isMissing = Boolean(name) && !uri;
   // A download that failed is tried again when the connection is back.
   const isCutOff = useAppSelector(state => isMissing && selectIsOffline(state));
+  // Deferred, so that a list's new rows are drawn before their files are looked for.
+  const wanted = useDeferredValue(isMissing && photoUrl, false);
 
   useEffect(() => {
-    if (photoUrl && isMissing) {
-      dispatch(asUser(scope => findPhoto(scope, photoUrl, size))).catch(ignore);
+    if (wanted) {
+      dispatch(asUser(scope => findPhoto(scope, wanted, size))).catch(ignore);
     }
-  }, [dispatch, photoUrl, size, isMissing, isCutOff]);
+  }, [dispatch, wanted, size, isCutOff]);
 
   return uri;
 };
