@@ -1,4 +1,11 @@
-import {foldTyping, speedIn, type Language, type SpeedUnit} from '@midmar/core';
+import {
+  foldTyping,
+  speedIn,
+  type AgeClass,
+  type Language,
+  type Sex,
+  type SpeedUnit,
+} from '@midmar/core';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import moment from 'moment';
 import 'moment/locale/ar-ly';
@@ -44,6 +51,8 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
   const metres = (distanceM: number) =>
     measure(number(Math.round(distanceM)), 'm');
   const date = (when: When) => local(when).format('D MMM YYYY');
+  const facts = (...parts: (string | null | undefined | false)[]) =>
+    parts.flatMap(part => (part ? embedIn(language, part) : [])).join(' · ');
   const nearDays = [t('units.today'), t('units.yesterday')];
 
   const span = (ms: number) => {
@@ -136,9 +145,19 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     /** `Sabha, Wadha` */
     list: (names: string[]) =>
       names.map(name => embedIn(language, name)).join(t('units.listSeparator')),
-    /** `Female · Laqaya`, without the parts that are absent. */
-    facts: (...parts: (string | null | undefined | false)[]) =>
-      parts.flatMap(part => (part ? embedIn(language, part) : [])).join(' · '),
+    /** `Tracker 1 · 86%`, without the parts that are absent. */
+    facts,
+    /** What a screen reader says of a camel's star. */
+    latestRating: weakMapMemoize((rating: number) =>
+      t('camels.latestRating', {rating}),
+    ),
+    /** `Female · Laqaya` */
+    camelClass: weakMapMemoize((sex: Sex, ageClass: AgeClass | null) =>
+      facts(
+        t(`common.sex.${sex}`),
+        ageClass && t(`common.ageClass.${ageClass}`),
+      ),
+    ),
   };
 };
 

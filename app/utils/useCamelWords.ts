@@ -29,14 +29,8 @@ export const useThisYear = (): number => {
 /** `Female · Laqaya` */
 export const useCamelClass = (
   camel: Pick<Camel, 'sex' | 'birthYear'>,
-): string => {
-  const {t} = useTranslation();
-  const ageClass = ageClassOf(camel, useThisYear());
-  return useFormat().facts(
-    t(`common.sex.${camel.sex}`),
-    ageClass && t(`common.ageClass.${ageClass}`),
-  );
-};
+): string =>
+  useFormat().camelClass(camel.sex, ageClassOf(camel, useThisYear()));
 
 /** A name's first letter after the article, which many names share. */
 export const initialOf = (name: string): string => {

@@ -1,25 +1,22 @@
 import type {Camel} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
-import Star from 'lucide-react-native/icons/star';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/theme';
 import {useCamelClass} from '../../utils/useCamelWords';
 import DevicePill from '../devices/DevicePill';
 import CamelThumbnail from '../shared/CamelThumbnail';
 import Card from '../shared/Card';
-import Icon from '../shared/Icon';
 import Row from '../shared/Row';
 import Txt from '../shared/Txt';
 import UnsentMark from '../shared/UnsentMark';
+import LatestRating from './LatestRating';
 
 interface CamelRowProps {
   camel: Camel;
 }
 
 const CamelRow = ({camel}: CamelRowProps) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {id, name, deviceId, latestRating} = camel;
   return (
@@ -32,15 +29,7 @@ const CamelRow = ({camel}: CamelRowProps) => {
           <Txt variant="heading" style={styles.words}>
             {name}
           </Txt>
-          {latestRating !== null && (
-            <Row
-              gap="xs"
-              role="img"
-              aria-label={t('camels.latestRating', {rating: latestRating})}>
-              <Icon icon={Star} color="gold" size={18} filled />
-              <Txt weight="bold">{latestRating}</Txt>
-            </Row>
-          )}
+          {latestRating !== null && <LatestRating rating={latestRating} />}
         </Row>
         <Txt variant="detail" color="muted">
           {useCamelClass(camel)}

@@ -1,10 +1,10 @@
 import {isBatteryLow} from '@midmar/core';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import type {MaybeId} from '../../models/records';
 import {useAppSelector} from '../../redux/hooks';
 import {selectDevice} from '../../redux/selectors';
 import Pill from '../shared/Pill';
+import NoDevicePill from './NoDevicePill';
 
 interface DevicePillProps {
   deviceId: MaybeId;
@@ -12,12 +12,11 @@ interface DevicePillProps {
 
 /** `Tracker 1 · 86%`, or `No device`. */
 const DevicePill = ({deviceId}: DevicePillProps) => {
-  const {t} = useTranslation();
   const format = useFormat();
   const device = useAppSelector(state => selectDevice(state, deviceId));
 
   if (!device) {
-    return <Pill text={t('devices.none')} />;
+    return <NoDevicePill />;
   }
   const {displayName, batteryPct} = device;
   return (

@@ -1,8 +1,8 @@
-import {Image, StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/theme';
-import {useServices} from '../../context/ServicesContext';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {memo} from 'react';
+import {Image, StyleSheet} from 'react-native';
 import {initialOf} from '../../utils/useCamelWords';
-import Txt from './Txt';
+import InitialTile from './InitialTile';
 
 interface ThumbnailProps {
   uri: string | null;
@@ -12,29 +12,19 @@ interface ThumbnailProps {
 
 /** A square photo, or the name's initial on sand. */
 const Thumbnail = ({uri, name, size}: ThumbnailProps) => {
-  const {Gradient} = useServices();
-  const square = {width: size, height: size, borderRadius: size / 6};
+  const {square, letter} = stylesAt(size);
   return uri ? (
     <Image source={{uri}} aria-label={name} style={square} />
   ) : (
-    <View aria-hidden>
-      <Gradient
-        colors={[palette.sandLight, palette.sandDeep]}
-        style={[styles.sand, square]}>
-        <Txt
-          weight="bold"
-          color="sandInk"
-          maxFontSizeMultiplier={1}
-          style={{fontSize: size / 2.6, lineHeight: size / 1.5}}>
-          {initialOf(name)}
-        </Txt>
-      </Gradient>
-    </View>
+    <InitialTile initial={initialOf(name)} style={square} textStyle={letter} />
   );
 };
 
-const styles = StyleSheet.create({
-  sand: {alignItems: 'center', justifyContent: 'center'},
-});
+const stylesAt = weakMapMemoize((size: number) =>
+  StyleSheet.create({
+    square: {width: size, height: size, borderRadius: size / 6},
+    letter: {fontSize: size / 2.6, lineHeight: size / 1.5},
+  }),
+);
 
-export default Thumbnail;
+export default memo(Thumbnail);
