@@ -62,6 +62,34 @@ test.describe('in Arabic', () => {
   });
 });
 
+test('a search starts from its top, draws further rows after a pause, and is cleared for a new camel', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  for (let number = 10; number < 30; number += 1) {
+    await owner.addCamel(`Barq ${number}`);
+  }
+  const search = page.getByRole('searchbox');
+  const first = button(page, /Barq 10/);
+  await phone.signIn();
+  await first.hover();
+  await expect(button(page, /Barq 18/)).toBeAttached();
+  await page.mouse.wheel(0, 600);
+  await expect(button(page, /Barq 22/)).toBeAttached();
+  await expect(first).not.toBeInViewport();
+
+  await search.fill('barq');
+  await expect(first).toBeInViewport();
+  await search.fill('barq 2');
+  await expect(button(page, /Barq 28/)).toBeAttached();
+
+  await button(page, 'Add camel').click();
+  await field(page, 'Name').fill('Asayel');
+  await button(page, 'Save').click();
+  await expect(button(page, /Asayel/)).toBeInViewport();
+});
+
 test('an edit sends only what changed, and a refused camera leaves the gallery', async ({
   owner,
   phone,

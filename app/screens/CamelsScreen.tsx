@@ -1,12 +1,11 @@
-import type {Camel} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Trophy from 'lucide-react-native/icons/trophy';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ListRenderItem} from 'react-native';
-import CamelRow from '../components/camels/CamelRow';
-import SearchableCamels from '../components/camels/SearchableCamels';
+import StableList, {
+  type StableListHandle,
+} from '../components/camels/StableList';
 import Button from '../components/shared/Button';
 import EmptyState from '../components/shared/EmptyState';
 import IconButton from '../components/shared/IconButton';
@@ -15,22 +14,17 @@ import ScrollBody from '../components/shared/ScrollBody';
 import Unloaded from '../components/shared/Unloaded';
 import {TAB_ICONS} from '../navigation/tabIcons';
 import {useCamels} from '../redux/hooks';
-import {useCamelSearch} from '../utils/useCamelSearch';
-
-const renderCamel: ListRenderItem<Camel> = ({item}) => (
-  <CamelRow camel={item} />
-);
 
 const CamelsScreen = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {data: camels, loading, failure, refetch, refreshing} = useCamels();
-  const search = useCamelSearch(camels);
+  const list = useRef<StableListHandle>(null);
   const hasCamels = camels.length > 0;
 
   const onAdd = () => {
     // Or the search could hide the new camel.
-    search.clear();
+    list.current?.clearSearch();
     navigation.navigate('CamelForm', {});
   };
 
@@ -65,23 +59,11 @@ const CamelsScreen = () => {
         )
       }>
       {hasCamels ? (
-        <SearchableCamels
-          search={search}
-          renderItem={renderCamel}
+        <StableList
+          ref={list}
+          camels={camels}
           refreshing={refreshing}
           onRefresh={refetch}
-          ListEmptyComponent={
-            <EmptyState
-              icon={SearchX}
-              title={t('camels.noMatch.title')}
-              body={t('camels.noMatch.body')}>
-              <Button
-                kind="outline"
-                title={t('camels.noMatch.action')}
-                onPress={search.clear}
-              />
-            </EmptyState>
-          }
         />
       ) : (
         <ScrollBody>

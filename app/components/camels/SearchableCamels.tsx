@@ -12,6 +12,7 @@ import type {CamelSearch} from '../../utils/useCamelSearch';
 import ListBody from '../shared/ListBody';
 import SearchField from '../shared/SearchField';
 import CamelFilters from './CamelFilters';
+import {useIsTyping} from './useIsTyping';
 
 interface SearchableCamelsProps extends Omit<FlatListProps<Camel>, 'data'> {
   search: CamelSearch;
@@ -41,11 +42,28 @@ const SearchableCamels = ({
 }: SearchableCamelsProps) => {
   const {t} = useTranslation();
   const scroller = useRef<FlatList<Camel>>(null);
+  const isScrolled = useRef(false);
   const {query, filters} = search;
+  const [isTyping, setIsTyping] = useIsTyping(query);
 
   useEffect(() => {
-    scroller.current?.scrollToOffset({offset: 0, animated: false});
+    // Even a scroll that moves nothing costs a layout.
+    if (isScrolled.current) {
+      scroller.current?.scrollToOffset({offset: 0, animated: false});
+    }
   }, [query, filters.ageClass, filters.sex]);
+
+  const onType = (text: string) => {
+    setIsTyping(true);
+    search.setQuery(text);
+  };
+
+  const onScroll: FlatListProps<Camel>['onScroll'] = ({nativeEvent}) => {
+    isScrolled.current = nativeEvent.contentOffset.y > 0;
+    if (isScrolled.current) {
+      setIsTyping(false);
+    }
+  };
 
   return (
     <>
@@ -53,7 +71,7 @@ const SearchableCamels = ({
         <SearchField
           label={t('camels.search')}
           value={query}
-          onChange={search.setQuery}
+          onChange={onType}
         />
         <CamelFilters {...filters} withSex={withSex} />
       </View>
@@ -61,9 +79,10 @@ const SearchableCamels = ({
         ref={scroller}
         data={useTopFirst(search.matches)}
         keyExtractor={slotOf}
-        // Each keystroke may refill every row that is drawn.
-        windowSize={3}
+        // Each keystroke refills every row that is drawn, so those out of view wait for a pause.
+        windowSize={isTyping ? 1 : 3}
         initialNumToRender={ROWS_IN_VIEW}
+        onScroll={onScroll}
         contentContainerStyle={styles.rows}
         {...list}
       />
