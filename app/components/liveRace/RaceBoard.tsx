@@ -7,7 +7,7 @@ import type {MapLine} from '../../services/map';
 import {useFollowCamera} from '../../utils/useFollowCamera';
 import IconButton from '../shared/IconButton';
 import MapWithSheet from '../shared/MapWithSheet';
-import {drawRunners, type Drawing} from './drawing';
+import {cornersOf, drawRunners, type Drawing} from './drawing';
 import Leaderboard from './Leaderboard';
 import type {Runner} from './runners';
 
@@ -44,7 +44,7 @@ const RaceBoard = ({
     picked
       ? [picked.position]
       : lines
-          .flatMap(line => line.points)
+          .flatMap(line => cornersOf(line.points))
           .concat(markers.map(marker => marker.position)),
   );
 

@@ -3,6 +3,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import {laneColor} from '../../assets/theme';
 import type {Trail} from '../../models/feed';
 import type {LatLng, MapLine, MapMarker} from '../../services/map';
+import {cameraAround} from '../../utils/camera';
 import type {Runner} from './runners';
 
 const TOLERANCE_M = 3;
@@ -23,6 +24,12 @@ const thinStretch = weakMapMemoize((stretch: Trail[number]) =>
 export const pathOf = weakMapMemoize((trail: Trail): LatLng[] =>
   trail.flatMap(stretch => thinStretch(stretch)),
 );
+
+/** The box around a path, which is all that the camera needs of it. */
+export const cornersOf = weakMapMemoize((path: LatLng[]): LatLng[] => {
+  const box = cameraAround(path, {leastSpanM: 0});
+  return box ? [box.southWest, box.northEast] : [];
+});
 
 export const latestPointsOf = (trail: Trail, count: number) =>
   trail
