@@ -1,6 +1,7 @@
 import type {CSSProperties} from 'react';
 import type {MapMarker} from '../../../../app/services/map';
 import {project} from './projection';
+import {useGlide} from './useGlide';
 
 interface MarkerProps {
   marker: MapMarker;
@@ -8,23 +9,25 @@ interface MarkerProps {
 }
 
 const Marker = ({marker, onPress}: MarkerProps) => {
-  const {x, y} = project(marker.position);
-  const style = {
-    translate: `${x}px ${y}px`,
-    '--color': marker.color,
-    transitionDuration: `${marker.glideMs ?? 0}ms`,
-    zIndex: marker.zIndex,
-  } as CSSProperties;
+  const {ref, translate} = useGlide(
+    project(marker.position),
+    marker.glideMs ?? 0,
+  );
 
   return (
-    <button
-      className={`map-marker map-${marker.kind}`}
-      data-testid={`map-${marker.kind}`}
-      aria-label={marker.accessibilityLabel}
-      style={style}
-      onClick={() => onPress?.(marker.id)}>
-      {marker.label}
-    </button>
+    <div
+      ref={ref}
+      className="map-place"
+      style={{translate, zIndex: marker.zIndex}}>
+      <button
+        className={`map-marker map-${marker.kind}`}
+        data-testid={`map-${marker.kind}`}
+        aria-label={marker.accessibilityLabel}
+        style={{'--color': marker.color} as CSSProperties}
+        onClick={() => onPress?.(marker.id)}>
+        {marker.label}
+      </button>
+    </div>
   );
 };
 

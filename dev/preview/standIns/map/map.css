@@ -88,6 +88,12 @@
     translate(calc(var(--centre-x) * -1px), calc(var(--centre-y) * -1px));
 }
 
+/* Bare, since what glides has its whole style worked out again in each frame. */
+.map-place {
+  position: absolute;
+  will-change: translate;
+}
+
 .map-marker {
   position: absolute;
   padding: 0;
@@ -100,9 +106,6 @@
     sans-serif;
   transform: scale(var(--m-per-px)) translate(-50%, -50%);
   transform-origin: 0 0;
-  transition-property: translate;
-  transition-timing-function: linear;
-  will-change: translate;
 }
 
 .map-camel {
