@@ -31,7 +31,8 @@ export const dayOf = (when: When): string => moment(when).format('YYYY-MM-DD');
 const daysBetween = (when: When, now: number) =>
   moment.utc(dayOf(now)).diff(moment.utc(dayOf(when)), 'days');
 
-const grouped = new Intl.NumberFormat('en-US');
+/** Built when first used, since loading its locale data would delay the start. */
+const grouped = weakMapMemoize(() => new Intl.NumberFormat('en-US'));
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -42,7 +43,7 @@ const tenths = (value: number) => (Math.round(value * 10) / 10).toFixed(1);
 export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
   const {t} = translators[language];
   const local = (when: When) => moment(when).locale(MOMENT_LOCALES[language]);
-  const number = (value: number) => grouped.format(value);
+  const number = (value: number) => grouped().format(value);
   const symbolOf = weakMapMemoize((unit: Unit) => t(`units.${unit}`));
   const measure = (value: string | number, unit: Unit) =>
     `${value}\u00a0${symbolOf(unit)}`;
