@@ -6,13 +6,13 @@ import {
   type DeviceSettings,
   type Fix,
   type HardwareType,
+  MAX_ACKS_PER_REPORT,
   MAX_FIXES_PER_REPORT,
 } from '@midmar/core';
 import {reportedFixOf} from './link.ts';
 
 /** A robot has no interval setting. */
 const ROBOT_INTERVAL_S = 2;
-const MAX_ACKS_PER_REPORT = 100;
 const DRAIN_PCT_PER_FIX: Record<HardwareType, number> = {
   trackerB: 0.002,
   trackerBPlus: 0.001,

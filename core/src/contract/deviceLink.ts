@@ -5,7 +5,7 @@ import {deviceCommandSchema} from './commands.ts';
 export const MAX_FIXES_PER_REPORT = 1000;
 export const MAX_REPORTS_PER_S = 10;
 export const MAX_REPORT_BURST = 30;
-const MAX_ACKS_PER_REPORT = 100;
+export const MAX_ACKS_PER_REPORT = 100;
 export const MAX_COMMAND_WAIT_S = 50;
 
 /** One entry of a report's `fixes`. */

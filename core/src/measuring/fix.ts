@@ -3,7 +3,7 @@ import type {FixRejection} from '../contract/deviceLink.ts';
 import {instant} from '../input/fields.ts';
 
 export const FIX_LOG_DAYS = 30;
-const FIX_LOG_MS = FIX_LOG_DAYS * 86_400_000;
+export const FIX_LOG_MS = FIX_LOG_DAYS * 86_400_000;
 const CLOCK_AHEAD_MS = 30_000;
 const ABSURD_SPEED_MS = 100;
 

@@ -12,6 +12,7 @@ export {
 export {
   type Fix,
   FIX_LOG_DAYS,
+  FIX_LOG_MS,
   inTimeOrder,
   metresBetween,
   type Place,

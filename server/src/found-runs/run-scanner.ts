@@ -1,7 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {
   breakWindowOf,
-  FIX_LOG_DAYS,
+  FIX_LOG_MS,
   MAX_CAMELS_PER_ROUND,
   RUN_MARGIN_MS,
   setsOffWith,
@@ -49,7 +49,7 @@ export class RunScanner {
 
   /** A run that broke before this can no longer be measured. */
   logStart(): Date {
-    return new Date(this.clock.now() - FIX_LOG_DAYS * 86_400_000);
+    return new Date(this.clock.now() - FIX_LOG_MS);
   }
 
   /** Call it outside a transaction. */
