@@ -3,6 +3,7 @@ import App from '../../app/App';
 import {rootNavigator} from '../../app/navigation/routes';
 import {standIns} from './standIns';
 import Banners from './standIns/Banners';
+import {enlargeText} from './standIns/largeText';
 import './standIns/remote';
 import {usePhoneSettings} from './standIns/settings';
 
@@ -19,9 +20,7 @@ if (import.meta.env.DEV) {
 const Phone = () => {
   const largeText = usePhoneSettings(settings => settings.largeText);
 
-  useLayoutEffect(() => {
-    document.body.classList.toggle('large-text', largeText);
-  }, [largeText]);
+  useLayoutEffect(() => (largeText ? enlargeText() : undefined), [largeText]);
 
   return (
     <>

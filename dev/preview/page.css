@@ -28,5 +28,5 @@ body,
 
 /* react-native-web marks each outermost text and each input like this. */
 .large-text [dir='auto']:not(.banner) {
-  zoom: 1.5;
+  zoom: min(var(--font-scale), attr(data-max-scale type(<number>), 2));
 }

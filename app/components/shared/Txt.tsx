@@ -20,10 +20,13 @@ const Txt = ({
   color = 'ink',
   centered,
   style,
+  maxFontSizeMultiplier: maxScale,
   ...text
 }: TxtProps) => (
   <Text
-    maxFontSizeMultiplier={2}
+    // A phone takes the cap from the prop, and a browser from the attribute.
+    maxFontSizeMultiplier={maxScale ?? 2}
+    {...(maxScale && {dataSet: {maxScale}})}
     style={[
       variants[variant],
       weight && weights[weight],
