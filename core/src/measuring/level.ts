@@ -1,47 +1,59 @@
 import type {Standing} from '../contract/feed.ts';
 import {byPlace} from '../rules/races.ts';
-import {averageSpeedMs} from './standing.ts';
-import {stepAtTime, stepWhere, type TrailPoint} from './trail.ts';
+import {secondsBetween} from './fix.ts';
+import type {TrailPoint} from './trail.ts';
 
-/** A tracker that reports more slowly, or has missed a report, would hold the others back. */
-const LONGEST_STEP_MS = 2500;
-const OLDEST_POINT_MS = 4000;
+/** Over a longer step, the last speed says too little of where the camel is now. */
+const LONGEST_STEP_S = 5.5;
+const LATEST_REPORT_S = 2;
 
-const promptPointOf = (trail: readonly TrailPoint[], now: number) => {
-  const [before, last] = trail.slice(-2);
-  return before &&
-    last &&
-    last.t - before.t <= LONGEST_STEP_MS &&
-    now - last.t <= OLDEST_POINT_MS
-    ? last
-    : undefined;
+interface Field {
+  standings: readonly Standing[];
+  lastStepOf: (camelId: string) => readonly TrailPoint[];
+  roundDistanceM: number;
+  now: number;
+}
+
+/** Since when, and for how long at most, a camel can be taken to have kept its speed. */
+const leewayOf = (standing: Standing, {lastStepOf, now}: Field) => {
+  const [before, last] = lastStepOf(standing.camelId);
+  if (standing.finished || !before || !last) {
+    return null;
+  }
+  const stepS = secondsBetween(before.t, last.t);
+  const isCurrent =
+    last.trailIndex === standing.trailLength - 1 &&
+    secondsBetween(last.t, now) <= standing.signalLostAfterS;
+  return isCurrent && stepS <= LONGEST_STEP_S
+    ? {since: last.t, mostS: stepS + LATEST_REPORT_S}
+    : null;
 };
+
+/** Only a fix takes a camel over the line. */
+const shortOfLine = (standing: Standing, lineM: number): Standing =>
+  standing.finished
+    ? standing
+    : {...standing, distanceM: Math.min(standing.distanceM, lineM - 1)};
 
 /**
  * Trackers report in turn, so whichever spoke last would seem to gain a report's worth of metres.
- * This reads the running camels at the latest moment that all of them have reported, leader first.
+ * This carries each running camel on at its speed to the time of the field's newest fix, leader first.
  */
-export const levelStandings = (
-  standings: readonly Standing[],
-  latestPointsOf: (camelId: string) => readonly TrailPoint[],
-  now: number,
-): Standing[] => {
-  const field = standings.map(standing => {
-    const trail = standing.finished ? [] : latestPointsOf(standing.camelId);
-    const last = promptPointOf(trail, now);
-    const isLoaded = last?.trailIndex === standing.trailLength - 1;
-    return {standing, trail, knownUntil: last && isLoaded ? last.t : null};
-  });
-  const t = Math.min(...field.map(({knownUntil}) => knownUntil ?? Infinity));
-  return field
-    .map(({standing, trail, knownUntil}) => {
-      const [from, to] = stepWhere(trail, point => point.t > t);
-      if (knownUntil === null || !from || !to) {
-        return standing;
-      }
-      const {distanceM} = stepAtTime(from, to, t);
-      const avgSpeedMs = averageSpeedMs(distanceM, standing.elapsedS);
-      return {...standing, distanceM, avgSpeedMs};
+export const levelStandings = (field: Field): Standing[] => {
+  const camels = field.standings.map(standing => ({
+    standing,
+    leeway: leewayOf(standing, field),
+  }));
+  const newest = Math.max(...camels.map(({leeway}) => leeway?.since ?? 0));
+  const until = Math.min(newest, field.now);
+  return camels
+    .map(({standing, leeway}) => {
+      const carriedS = leeway
+        ? Math.min(secondsBetween(leeway.since, until), leeway.mostS)
+        : 0;
+      const carriedM = standing.speedMs * Math.max(0, carriedS);
+      return {...standing, distanceM: standing.distanceM + carriedM};
     })
-    .sort(byPlace);
+    .sort(byPlace)
+    .map(standing => shortOfLine(standing, field.roundDistanceM));
 };
