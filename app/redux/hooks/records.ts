@@ -1,7 +1,9 @@
 import type {RaceKind} from '@midmar/core';
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import type {MaybeId} from '../../models/records';
 import {
+  selectCamel,
   selectCamels,
   selectDevices,
   selectNotesOfCamel,
@@ -20,6 +22,14 @@ import {useServerId} from './useServerId';
 /** By name. It refreshes the devices too. */
 export const useCamels = () =>
   useRead(readsApi.useCamelsQuery(undefined), useAppSelector(selectCamels));
+
+/** Loads the camels only if one of these was added on another phone. */
+export const useMissingCamels = (camelIds: readonly string[] = []): void => {
+  const isMissing = useAppSelector(state =>
+    camelIds.some(id => !selectCamel(state, id)),
+  );
+  useRead(readsApi.useCamelsQuery(isMissing ? undefined : skipToken), null);
+};
 
 /** By name. */
 export const useDevices = (options?: Pick<ReadOptions, 'pollMs'>) =>
