@@ -33,12 +33,14 @@ export default {
   mark: {
     no_data: 'No data',
     gap: 'Gap in recording',
+    jump: 'GPS jump',
     no_fix_at_start: 'No fix at Start',
   },
   markWhy: {
     no_data:
       'No position arrived during the round. If the tracker sends the run later, you can save it from the camel’s page.',
     gap: 'Times marked ≈ and the chart’s dotted line are estimates, and the result does not count as a best.',
+    jump: 'The position jumped further than a camel runs, so the distance and times may be wrong. The result does not count as a best.',
     no_fix_at_start:
       'The first position came well after Start, so the time may be too long. The result does not count as a best.',
   },
