@@ -11,7 +11,7 @@ import Screen from '../components/shared/Screen';
 import Unloaded from '../components/shared/Unloaded';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
-import {useAppSelector, useCamels, useRoundStats} from '../redux/hooks';
+import {useAppSelector, useMissingCamels, useRoundStats} from '../redux/hooks';
 import {selectRace, selectRound} from '../redux/selectors';
 import {useCamelNames} from '../utils/useCamelWords';
 
@@ -23,8 +23,7 @@ const RaceResultsScreen = ({navigation, route}: ScreenProps<'RaceResults'>) => {
   const race = useAppSelector(state => selectRace(state, raceId));
   const round = useAppSelector(state => selectRound(state, roundId));
   const {data: stats = [], ...read} = useRoundStats(roundId);
-  // A camel may have been added on another phone.
-  useCamels();
+  useMissingCamels(round?.camelIds);
   const [sharedRoundId, setSharedRoundId] = useState<string>();
 
   const field = round ? finishersOf(round, stats, nameOf) : [];

@@ -9,7 +9,7 @@ import Screen from '../components/shared/Screen';
 import Unloaded from '../components/shared/Unloaded';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
-import {useAppSelector, useCamels, useRace} from '../redux/hooks';
+import {useAppSelector, useMissingCamels, useRace} from '../redux/hooks';
 import {selectRoundsOfRace} from '../redux/selectors';
 
 const RaceScreen = ({navigation, route}: ScreenProps<'Race'>) => {
@@ -23,7 +23,7 @@ const RaceScreen = ({navigation, route}: ScreenProps<'Race'>) => {
   const drafts = rounds.filter(({status}) => status === 'draft');
   const next = drafts.find(({id}) => id === tappedId) ?? drafts[0];
   const live = rounds.find(({status}) => status === 'live');
-  useCamels();
+  useMissingCamels(rounds.flatMap(round => round.camelIds));
 
   const onOpen = ({id: roundId, status}: Round) => {
     if (status === 'draft') {

@@ -8,7 +8,7 @@ import EmptyState from '../components/shared/EmptyState';
 import Screen from '../components/shared/Screen';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
-import {useAppSelector, useCamels, useRoundFeed} from '../redux/hooks';
+import {useAppSelector, useMissingCamels, useRoundFeed} from '../redux/hooks';
 import {selectRound} from '../redux/selectors';
 
 const ReplayScreen = ({route}: ScreenProps<'Replay'>) => {
@@ -17,8 +17,7 @@ const ReplayScreen = ({route}: ScreenProps<'Replay'>) => {
   const format = useFormat();
   const round = useAppSelector(state => selectRound(state, roundId));
   const feed = useRoundFeed(roundId);
-  // A camel may have been added on another phone.
-  useCamels();
+  useMissingCamels(round?.camelIds);
   const recording = useMemo(
     () => round && recordingOf(round, feed),
     [round, feed],

@@ -5,7 +5,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import type {LiveFeed} from '../../models/feed';
-import {useAppSelector, useCamels} from '../../redux/hooks';
+import {useAppSelector, useMissingCamels} from '../../redux/hooks';
 import {selectRace} from '../../redux/selectors';
 import {useIsCramped} from '../../utils/useIsCramped';
 import Banner from '../shared/Banner';
@@ -32,8 +32,7 @@ const LiveFrame = ({raceId, roundId, round, feed}: LiveFrameProps) => {
   const race = useAppSelector(state => selectRace(state, raceId));
   const moment = useMoment(roundId, feed);
   const cutOff = useIsCutOff(feed);
-  // A camel may have been added on another phone.
-  useCamels();
+  useMissingCamels(round?.camelIds);
 
   const header = {
     title: round?.name ?? t('live.title'),
