@@ -3,16 +3,14 @@ import {countBy, range} from 'es-toolkit';
 import {afterAll, describe, expect, it} from 'vitest';
 import {ACCOUNT_LIMITS} from '../src/auth/limits.ts';
 import {Throttle} from '../src/platform/throttle.ts';
-import {clientOf, startTestServer, TEST_PASSWORD} from './support/index.ts';
+import {startTestServer, TEST_PASSWORD} from './support/index.ts';
 import {outcomeOf, tablesHolding} from './support/inspect.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
 const {auth} = server.as().api;
 
-/** A phone at that address, as a trusted proxy passes it on. */
-const from = address =>
-  clientOf(server.url, undefined, {'x-forwarded-for': address}).api.auth;
+const from = address => server.from(address).api.auth;
 const signIn = (address, email, password = TEST_PASSWORD) =>
   outcomeOf(from(address).login({email, password}));
 const guess = async (address, email, count) =>

@@ -13,7 +13,7 @@ import {Clock} from '../platform/clock.ts';
 import {Throttle} from '../platform/throttle.ts';
 import {ONE_ACCOUNT_PER_EMAIL, UserEntity} from '../users/user.entity.ts';
 import {describeUser} from '../users/user.mapper.ts';
-import {ACCOUNT_LIMITS} from './limits.ts';
+import {ACCOUNT_LIMITS, pairOf} from './limits.ts';
 import {slowHashOf, writeWithPassword} from './passwords.ts';
 import {SessionsService, type Caller} from './sessions.service.ts';
 
@@ -68,7 +68,7 @@ export class AuthService {
         (manager, user) => this.admit(manager, user),
       );
     return throttle.countingRefusals(limits.byAddress, address, () =>
-      throttle.countingRefusals(limits.byPair, `${email} ${address}`, () =>
+      throttle.countingRefusals(limits.byPair, pairOf(email, address), () =>
         throttle.countingRefusals(limits.byAccount, email, attempt),
       ),
     );

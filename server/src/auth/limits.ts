@@ -1,7 +1,9 @@
+import {RESET_CODE_LIFE_MIN} from '@midmar/core';
 import type {RateLimit} from '../platform/throttle.ts';
 
 const QUARTER_HOUR_S = 15 * 60;
 const HOUR_S = 60 * 60;
+const RESET_CODE_LIFE_S = RESET_CODE_LIFE_MIN * 60;
 
 const limit = (name: string, tries: number, perS: number): RateLimit => ({
   name,
@@ -9,12 +11,17 @@ const limit = (name: string, tries: number, perS: number): RateLimit => ({
   perS,
 });
 
-export const TRIES_PER_RESET_CODE = 5;
+/** Long enough to need no limit on wrong tries by account, which strangers could use up. */
+export const RESET_CODE_DIGITS = 12;
+
+/** One account from one address. */
+export const pairOf = (email: string, address: string): string =>
+  `${email} ${address}`;
 
 /**
  * Limits by address are generous, because a carrier puts many phones behind one.
- * A pair is one account from one address. Its limit is met before the account's,
- * so a stranger at one address shuts out only that address.
+ * A pair's limit is met before the account's, so a stranger shuts out only their own
+ * address. Strangers at many can stop sign-in by password, but not by a mailed code.
  */
 export const ACCOUNT_LIMITS = {
   registrationsByAddress: limit('register', 200, HOUR_S),
@@ -27,9 +34,13 @@ export const ACCOUNT_LIMITS = {
   wrongPasswordsByToken: limit('password check', 10, QUARTER_HOUR_S),
   resetMails: {
     byAddress: limit('reset mail address', 100, HOUR_S),
-    byPair: limit('reset mail pair', 5, HOUR_S),
-    byAccount: limit('reset mail account', 12, HOUR_S),
+    byPair: limit('reset mail pair', 3, RESET_CODE_LIFE_S),
+    /** Counted over a code's life, so the last code mailed works until another can be. */
+    byAccount: limit('reset mail account', 4, RESET_CODE_LIFE_S),
   },
-  wrongResetCodesByAddress: limit('reset code', 100, HOUR_S),
+  wrongResetCodes: {
+    byAddress: limit('reset code address', 100, HOUR_S),
+    byPair: limit('reset code pair', 5, QUARTER_HOUR_S),
+  },
   supportMessagesByAccount: limit('support', 10, HOUR_S),
 };

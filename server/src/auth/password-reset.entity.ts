@@ -13,7 +13,4 @@ export class PasswordResetEntity {
 
   @Column('timestamptz', {nullable: true})
   expiresAt!: Date | null;
-
-  @Column('smallint')
-  triesLeft!: number;
 }

@@ -2,7 +2,6 @@ import {randomInt} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {
   Refusal,
-  RESET_CODE_DIGITS,
   RESET_CODE_LIFE_MIN,
   type PasswordReset,
   type ResetRequest,
@@ -16,7 +15,7 @@ import {Throttle} from '../platform/throttle.ts';
 import {writeAsOwner} from '../records/ownership.ts';
 import {UserEntity} from '../users/user.entity.ts';
 import {AuthService} from './auth.service.ts';
-import {ACCOUNT_LIMITS, TRIES_PER_RESET_CODE} from './limits.ts';
+import {ACCOUNT_LIMITS, pairOf, RESET_CODE_DIGITS} from './limits.ts';
 import {PasswordResetEntity} from './password-reset.entity.ts';
 import {matchesSlowHash, setPassword, slowHashOf} from './passwords.ts';
 import {resetMail} from './reset-mail.ts';
@@ -47,8 +46,11 @@ export class PasswordResetService {
   async request({email}: ResetRequest, address: string): Promise<void> {
     const limits = ACCOUNT_LIMITS.resetMails;
     await this.throttle.spend(limits.byAddress, address);
-    await this.throttle.spend(limits.byPair, `${email} ${address}`);
-    await this.throttle.spend(limits.byAccount, email);
+    await this.throttle.spend(limits.byPair, pairOf(email, address));
+    if (!(await this.throttle.allows(limits.byAccount, email))) {
+      // No refusal: the owner goes on with the code that is already in their mailbox.
+      return;
+    }
     const user = await this.database.manager.findOneBy(UserEntity, {email});
     if (!user) {
       return;
@@ -57,12 +59,7 @@ export class PasswordResetService {
     await writeAsOwner(this.database, ownerId, async manager => {
       await manager.upsert(
         PasswordResetEntity,
-        {
-          ownerId,
-          codeHash: null,
-          expiresAt: null,
-          triesLeft: TRIES_PER_RESET_CODE,
-        },
+        {ownerId, codeHash: null, expiresAt: null},
         ['ownerId'],
       );
       await this.outbox.queue(manager, {
@@ -73,18 +70,30 @@ export class PasswordResetService {
     });
   }
 
-  async reset(body: PasswordReset, address: string): Promise<SignedIn> {
-    const issued = await this.throttle.countingRefusals(
-      ACCOUNT_LIMITS.wrongResetCodesByAddress,
+  async reset(
+    {email, code, password}: PasswordReset,
+    address: string,
+  ): Promise<SignedIn> {
+    const {throttle} = this;
+    const {wrongResetCodes: limits, failedSignIns} = ACCOUNT_LIMITS;
+    const pair = pairOf(email, address);
+    const issued = await throttle.countingRefusals(
+      limits.byAddress,
       address,
-      () => this.tryCode(body),
+      () =>
+        throttle.countingRefusals(limits.byPair, pair, () =>
+          this.checkCode(email, code),
+        ),
     );
+    // Guesses at the old password must not keep the owner's other phones out.
+    await throttle.forget(failedSignIns.byPair, pair);
+    await throttle.forget(failedSignIns.byAccount, email);
     const {ownerId} = issued;
     return writeAsOwner(this.database, ownerId, async manager => {
       if (!(await manager.existsBy(PasswordResetEntity, issued))) {
         throw new Refusal('wrong_reset_code');
       }
-      await setPassword(manager, ownerId, body.password);
+      await setPassword(manager, ownerId, password);
       await this.sessions.revoke(manager, {ownerId});
       return this.auth.admit(
         manager,
@@ -93,13 +102,10 @@ export class PasswordResetService {
     });
   }
 
-  /** Spends a try before comparing, so parallel guesses get no more than any others. */
-  private async tryCode({email, code}: PasswordReset): Promise<IssuedCode> {
-    const [[issued]] = await this.database.query<[IssuedCode[]]>(
-      `UPDATE password_resets SET "triesLeft" = "triesLeft" - 1
-       WHERE "ownerId" = (SELECT id FROM users WHERE email = $1)
-         AND "triesLeft" > 0 AND "expiresAt" > $2
-       RETURNING "ownerId", "codeHash"`,
+  private async checkCode(email: string, code: string): Promise<IssuedCode> {
+    const [issued] = await this.database.query<IssuedCode[]>(
+      `SELECT "ownerId", "codeHash" FROM password_resets JOIN users ON id = "ownerId"
+       WHERE email = $1 AND "expiresAt" > $2`,
       [email, this.clock.date()],
     );
     if (!(await matchesSlowHash(issued?.codeHash, code)) || !issued) {

@@ -16,6 +16,10 @@ const WORDING = {
   },
 } satisfies Record<Language, object>;
 
+/** Margins and not spaces, so that one press still selects the whole code. */
+const inFours = (code: string) =>
+  code.replace(/\d{4}/g, '<span style="margin:0 4px">$&</span>');
+
 /** Holds nothing that a user typed, since anyone can register any address. */
 export const resetMail = (
   language: Language,
@@ -25,6 +29,6 @@ export const resetMail = (
   return {
     subject,
     text: [lead, code, close].join('\n\n'),
-    html: `<div lang="${language}" dir="${direction}"><p>${lead}</p><h1>${code}</h1><p>${close}</p></div>`,
+    html: `<div lang="${language}" dir="${direction}"><p>${lead}</p><h1 dir="ltr">${inFours(code)}</h1><p>${close}</p></div>`,
   };
 };

@@ -46,14 +46,21 @@ export class Throttle {
 
   /** Counts one try, and refuses it if it is past the limit. */
   async spend(limit: RateLimit, subject: string): Promise<void> {
-    const count = await this.counts.penalty(keyOf(limit, subject), 1, {
-      customDuration: limit.perS,
-    });
+    const count = await this.count(limit, subject);
     if (count.consumedPoints > limit.tries) {
       throw new Refusal('too_many_requests', {
         retryAfterS: Math.ceil(count.msBeforeNext / 1000),
       });
     }
+  }
+
+  /** Counts one try, and tells whether it is within the limit. */
+  async allows(limit: RateLimit, subject: string): Promise<boolean> {
+    return (await this.count(limit, subject)).consumedPoints <= limit.tries;
+  }
+
+  async forget(limit: RateLimit, subject: string): Promise<void> {
+    await this.counts.delete(keyOf(limit, subject));
   }
 
   /**
@@ -80,5 +87,11 @@ export class Throttle {
         });
       }
     }
+  }
+
+  private count(limit: RateLimit, subject: string) {
+    return this.counts.penalty(keyOf(limit, subject), 1, {
+      customDuration: limit.perS,
+    });
   }
 }

@@ -1,8 +1,8 @@
 import {EventEmitter, once} from 'node:events';
 import type {AddressInfo} from 'node:net';
-import {RESET_CODE_DIGITS} from '@midmar/core';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
+import {RESET_CODE_DIGITS} from '../../src/auth/limits.ts';
 
 export interface ReceivedMail {
   /** Everyone it was delivered to, whatever its headers say. */

@@ -40,6 +40,9 @@ export const startTestServer = async (
     databaseUrl: testDatabase.url,
     database: app.get(DataSource),
     as: (token?: string) => clientOf(url, token),
+    /** A phone at that address, as a trusted proxy passes it on. */
+    from: (address: string) =>
+      clientOf(url, undefined, {'x-forwarded-for': address}),
     signUp: () => signUpAt(url),
     sweep: () => app.get(Sweeper).sweepNow(),
     close: async () => {

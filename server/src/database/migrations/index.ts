@@ -10,6 +10,7 @@ import {Fittings1799000004000} from './1799000004000-fittings.ts';
 import {Commands1799000004100} from './1799000004100-commands.ts';
 import {Push1799000004200} from './1799000004200-push.ts';
 import {LoggedRuns1799000005000} from './1799000005000-logged-runs.ts';
+import {ResetTries1799000006000} from './1799000006000-reset-tries.ts';
 
 export const MIGRATIONS = [
   // TypeORM runs them in the order of the times in their names.
@@ -25,4 +26,5 @@ export const MIGRATIONS = [
   Commands1799000004100,
   Push1799000004200,
   LoggedRuns1799000005000,
+  ResetTries1799000006000,
 ];
