@@ -99,10 +99,25 @@ describe('the long poll', () => {
     expect(await robot.collect()).toMatchObject([{id}]);
   });
 
+  it('is one to a device, so a trigger goes to the newest and not down a dead link', async () => {
+    const robot = await commandedDevice(server, 'robot');
+    const older = twin.poll(robot.secret);
+    await twin.holds(1);
+    const newest = twin.poll(robot.secret);
+    await expect(older).rejects.toMatchObject({
+      status: 429,
+      headers: {'retry-after': '1'},
+    });
+    await twin.holds(1);
+    const {id} = await robot.send('trigger');
+    expect(await newest).toMatchObject({commands: [{id}]});
+  });
+
   it('holds no database connection, and ends at shutdown', async () => {
     const leaving = await startTwin();
-    const {secret} = await commandedDevice(server, 'trackerB');
-    const polls = Array.from({length: 12}, () => leaving.poll(secret));
+    const polls = Array.from({length: 12}, async () =>
+      leaving.poll((await provisionDevice(server.database)).secret),
+    );
     await leaving.holds(12);
     expect((await leaving.as().http.get('/health/ready')).status).toBe(200);
     await Promise.all([leaving.close(), leaving.holds(0)]);

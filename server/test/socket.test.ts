@@ -1,6 +1,8 @@
 import {SOCKET_UNAUTHORIZED} from '@midmar/core';
+import {partition, range} from 'es-toolkit';
 import {afterAll, describe, expect, it} from 'vitest';
 import {Announcer} from '../src/push/announcer.ts';
+import {MAX_SOCKETS_PER_ACCOUNT} from '../src/socket/socket.gateway.ts';
 import {
   commandedDevice,
   connectSocket,
@@ -102,7 +104,7 @@ describe('notifications', () => {
   it('come once and in order to a phone that connects while they are being written', async () => {
     const stable = await fitStable(server);
     const round = {...(await draftRound(stable)), ownerId: stable.user.id};
-    const seqs = Array.from({length: 30}, (_, index) => index + 1);
+    const seqs = range(1, 31);
     const [phone] = await Promise.all([
       openSocket(url, {token: stable.token, afterSeq: 0}),
       ...seqs.map(() =>
@@ -174,6 +176,27 @@ describe('the socket is closed', () => {
     expect(await leaving.closed).toBe(SOCKET_UNAUTHORIZED);
     await liveRound(stable);
     await seqsOn(staying).toEqual([1]);
+  });
+
+  it('past its account’s limit, until another has left', async () => {
+    const owner = await server.signUp();
+    const tokens = [owner.token, await signInAgain(owner)];
+    const isServed = ({heard}) => heard.length > 0;
+    const [served, refused] = partition(
+      await Promise.all(
+        range(MAX_SOCKETS_PER_ACCOUNT + 2).map(turn =>
+          openSocket(url, {token: tokens[turn % 2]}),
+        ),
+      ),
+      isServed,
+    );
+    expect(await Promise.all(refused.map(({closed}) => closed))).toEqual([
+      1013, 1013,
+    ]);
+    const serves = ({token}) => openSocket(url, {token}).then(isServed);
+    expect(await serves(await server.signUp())).toBe(true);
+    await served[0].close();
+    await soon(() => serves(owner)).toBe(true);
   });
 
   it('without signing the phone out, if its hello is late or too large', async () => {

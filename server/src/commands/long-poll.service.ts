@@ -32,7 +32,8 @@ class Bell {
 /** Holds a device's request until there is a command for it. No database connection is held meanwhile. */
 @Injectable()
 export class LongPollService implements OnModuleDestroy {
-  private readonly bells = new Set<Bell>();
+  /** The bell of each unit's newest poll, by serial. */
+  private readonly bells = new Map<string, Bell>();
   private shuttingDown = false;
 
   constructor(
@@ -51,9 +52,15 @@ export class LongPollService implements OnModuleDestroy {
     const bell = new Bell();
     const unsubscribe = this.wakeups.subscribe(serial, bell.ring);
     hangUp.addEventListener('abort', bell.ring);
-    this.bells.add(bell);
+    this.bells.get(serial)?.ring();
+    this.bells.set(serial, bell);
+    const isNewest = () => this.bells.get(serial) === bell;
     try {
       while (!hangUp.aborted && !this.shuttingDown) {
+        // An older poll is most likely on a dead link, where a trigger would be lost.
+        if (!isNewest()) {
+          throw new Refusal('too_many_requests', {retryAfterS: 1});
+        }
         const {pending} = await this.look(secret);
         const commands = pending ? await this.collect(serial, hangUp) : [];
         const leftMs = endsAt - performance.now();
@@ -68,7 +75,9 @@ export class LongPollService implements OnModuleDestroy {
       return [];
     } finally {
       unsubscribe();
-      this.bells.delete(bell);
+      if (isNewest()) {
+        this.bells.delete(serial);
+      }
     }
   }
 

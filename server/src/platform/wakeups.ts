@@ -61,6 +61,10 @@ export class Wakeups implements OnModuleInit, OnApplicationShutdown {
     return () => this.listeners.off(to, listener);
   }
 
+  subscriberCount(to: string): number {
+    return this.listeners.listenerCount(to);
+  }
+
   onModuleInit(): Promise<void> {
     return this.keepListening();
   }

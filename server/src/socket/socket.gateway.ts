@@ -16,6 +16,7 @@ import {PhoneLink} from './phone-link.ts';
 
 const HELLO_WITHIN_MS = 5000;
 const MAX_MESSAGE_BYTES = 1024;
+export const MAX_SOCKETS_PER_ACCOUNT = 100;
 
 // Close codes of the WebSocket standard. Unlike SOCKET_UNAUTHORIZED, they do not sign the phone out.
 const POLICY_VIOLATION = 1008;
@@ -61,6 +62,12 @@ export class SocketGateway implements OnGatewayConnection<WebSocket> {
     }
     let afterSeq = await this.feed.resumeAfter(caller, hello.afterSeq);
     if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    if (
+      this.wakeups.subscriberCount(caller.ownerId) >= MAX_SOCKETS_PER_ACCOUNT
+    ) {
+      socket.close(TRY_AGAIN_LATER, 'Too many sockets for this account');
       return;
     }
     const link = new PhoneLink(socket);
