@@ -1,3 +1,4 @@
+import type {Readable} from 'node:stream';
 import {Controller, Get, Query, Res} from '@nestjs/common';
 import {ApiProduces} from '@nestjs/swagger';
 import {exportQuerySchema, type ExportQuery} from '@midmar/core';
@@ -19,11 +20,11 @@ export class ExportController {
     @PathId() id: string,
     @Query({schema: exportQuerySchema}) query: ExportQuery,
     @Res({passthrough: true}) reply: FastifyReply,
-  ): Promise<string> {
-    const {name, type, text} = await this.exports.fileOf(ownerId, id, query);
+  ): Promise<string | Readable> {
+    const {name, type, content} = await this.exports.fileOf(ownerId, id, query);
     reply
       .type(`${type}; charset=utf-8`)
       .header('content-disposition', `attachment; filename="${name}"`);
-    return text;
+    return content;
   }
 }

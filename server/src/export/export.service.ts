@@ -1,3 +1,4 @@
+import type {Readable} from 'node:stream';
 import {Injectable} from '@nestjs/common';
 import {Refusal, type ExportQuery} from '@midmar/core';
 import {Any, DataSource} from 'typeorm';
@@ -28,7 +29,7 @@ export class ExportService {
     ownerId: string,
     roundId: string,
     {format}: ExportQuery,
-  ): Promise<{name: string; type: string; text: string}> {
+  ): Promise<{name: string; type: string; content: string | Readable}> {
     const {manager} = this.database;
     await this.deadlines.settle(ownerId);
     const round = await findOwned(manager, RoundEntity, ownerId, roundId);
@@ -50,7 +51,7 @@ export class ExportService {
     return {
       name: `midmar-${race.date}-round-${round.order + 1}.${format}`,
       type,
-      text: await write(manager, {race, round, nameOf, words, speedUnit}),
+      content: await write(manager, {race, round, nameOf, words, speedUnit}),
     };
   }
 }

@@ -19,6 +19,7 @@ const en = {
   didNotFinish: 'did not finish',
   no_data: 'no data',
   gap: 'measured across a gap',
+  jump: 'the position jumped',
   no_fix_at_start: 'no position at Start',
 };
 
@@ -45,6 +46,7 @@ export const EXPORT_WORDING: Record<Language, ExportWording> = {
     didNotFinish: 'لم تُكمل الشوط',
     no_data: 'لا توجد بيانات',
     gap: 'انقطاع في التسجيل',
+    jump: 'قفزة في الموقع',
     no_fix_at_start: 'لا موقع عند البدء',
   },
 };
