@@ -48,10 +48,10 @@ const acrossGap = await race(1000, t0 => [
 ]);
 const longer = await race(2000, run(200, {distanceM: 2000}));
 
-it('keeps a best for each distance and time, and none from a gap', async () => {
+it('keeps a top speed and a best for each distance and time, and none from a gap', async () => {
   const form = camelFormSchema.parse(await api.camels.form(first));
   expect(form.lastRunAt).toBe(longer.startedAt);
-  expect(form.topSpeedMs).toBeCloseTo(1000 / 70, 1);
+  expect(form.topSpeedMs).toBeCloseTo(1000 / 90, 1);
   expect(form.distances).toMatchObject([
     {
       distanceM: 1000,

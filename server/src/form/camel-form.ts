@@ -14,6 +14,7 @@ export const FORM_COLUMNS = {
   startedAt: true,
   roundDistanceM: true,
   timed: true,
+  marks: true,
   totalTimeS: true,
   runningTimeS: true,
   topSpeedMs: true,
@@ -48,11 +49,17 @@ const distanceFormOf = (runs: Run[]): DistanceForm => {
   };
 };
 
+/** A marked run's may be false, and a run too short for one has 0. */
+const topSpeedOf = (runs: Run[]) =>
+  maxBy(
+    runs.filter(({marks}) => marks.length === 0),
+    run => run.topSpeedMs,
+  )?.topSpeedMs || null;
+
 /** `runs` come oldest first. */
 export const camelFormOf = (camelId: string, runs: Run[]): CamelForm => ({
   camelId,
-  // A run too short for a top speed has 0.
-  topSpeedMs: maxBy(runs, run => run.topSpeedMs)?.topSpeedMs || null,
+  topSpeedMs: topSpeedOf(runs),
   lastRunAt: runs.at(-1)?.startedAt.toISOString() ?? null,
   distances: Object.values(groupBy(runs, run => run.roundDistanceM)).map(
     distanceFormOf,
