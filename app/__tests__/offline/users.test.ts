@@ -128,6 +128,7 @@ test('erasing the account clears the phone, even if another call meets the 401 f
   release();
   await erased;
   expect(everythingOn(phone)).not.toContain(owner.user.id);
+  expect(everythingOn(phone)).not.toContain(owner.user.email);
 });
 
 test('a wrong password signs nobody out', async () => {

@@ -85,7 +85,7 @@ test('a link that dies in silence is replaced, and a healthy one is kept', async
   expect(phone.select(selectLiveRound).id).toBe(round.id);
 });
 
-test('a socket that is turned away for a revoked token leads to Sign-in', async () => {
+test('a socket that is turned away for a revoked token leads to Sign-in, which says why', async () => {
   const {phone, owner} = await signedInPhone();
   owner.revokeOtherTokens();
   phone.link.online = false;
@@ -93,6 +93,7 @@ test('a socket that is turned away for a revoked token leads to Sign-in', async 
   phone.link.online = true;
   await elapse(SOCKET_HEARTBEAT_MS);
   expect(phone.select(selectUser)).toBeNull();
+  expect(phone.store.getState().session.expiredEmail).toBe(owner.user.email);
 });
 
 test('a round started and ended on another phone shows here at once, with its results', async () => {

@@ -149,10 +149,14 @@ export const eraseAccount =
   dispatch =>
     dispatch(
       asUser(async scope => {
+        scope.isErasing = true;
         // Outside the scope, which a 401 on another call may close before this reply comes.
         await dispatch(apiWith(scope.token))
           .me.erase(body)
-          .catch(scope.closeIfUnauthorized);
+          .catch((error: unknown) => {
+            scope.isErasing = false;
+            scope.closeIfUnauthorized(error);
+          });
         await dispatch(leave(scope, {revoke: false}));
       }),
     );

@@ -22,7 +22,7 @@ const followNudge = (scope: UserScope, {subject, id}: Nudge) => {
 export const keepListening = (scope: UserScope, inbox: PushInbox) =>
   openSocket(scope.services.server, {
     hello: () => ({token: scope.token, afterSeq: inbox.afterSeq()}),
-    onUnauthorized: () => scope.close({revoke: false}),
+    onUnauthorized: scope.expire,
     onMessage: (message: SocketMessage) => {
       if (message.event === 'nudge') {
         followNudge(scope, message.data);

@@ -35,6 +35,10 @@ export interface UserScope {
   dispatch: (action: UnknownAction) => void;
   /** Returns to Sign-in, leaving the queue and the cache on the phone. */
   close: (options: {revoke: boolean}) => void;
+  /** Closes because the server has ended the sign-in, and has Sign-in say so. */
+  expire: () => void;
+  /** Erasing the account ends the sign-in too, which is then no news. */
+  isErasing: boolean;
   /** Throws the error on. */
   closeIfUnauthorized: (error: unknown) => never;
   freshness: Freshness;
@@ -60,8 +64,7 @@ export const openScope =
     const send = dispatch(transportWith(token, isCurrent));
     const closeIfUnauthorized = (error: unknown) => {
       if (failureOf(error).code === 'unauthorized') {
-        scope.dispatch(signInExpired());
-        scope.close({revoke: false});
+        scope.expire();
       }
       throw whileCurrent(error);
     };
@@ -89,6 +92,13 @@ export const openScope =
           dispatch(signedOut({revoke, language: selectLanguage(getState())}));
         }
       },
+      expire: () => {
+        if (!scope.isErasing) {
+          scope.dispatch(signInExpired());
+        }
+        scope.close({revoke: false});
+      },
+      isErasing: false,
       closeIfUnauthorized,
       freshness: createFreshness(),
       inEditOrder: pLimit(1),
