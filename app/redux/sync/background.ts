@@ -34,8 +34,12 @@ export const observe = <T>(
 export const createBackOff = (retry: () => void, maxMs: number) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let isStopped = false;
   return {
     schedule: (atLeastMs = 0) => {
+      if (isStopped) {
+        return;
+      }
       const waitMs = Math.min(FIRST_RETRY_MS * 2 ** failures, maxMs);
       failures += 1;
       clearTimeout(timer);
@@ -47,6 +51,11 @@ export const createBackOff = (retry: () => void, maxMs: number) => {
     cancel: () => clearTimeout(timer),
     reset: () => {
       failures = 0;
+      clearTimeout(timer);
+    },
+    /** For good, since work that is under way may still fail. */
+    stop: () => {
+      isStopped = true;
       clearTimeout(timer);
     },
   };

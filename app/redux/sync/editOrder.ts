@@ -1,4 +1,4 @@
-import type {Edit} from '../../models/edit';
+import type {Edit, QueuedEdit} from '../../models/edit';
 
 const isPhoto = ({kind}: Edit) => kind === 'setPhoto' || kind === 'removePhoto';
 
@@ -10,8 +10,12 @@ const refersTo = (edit: Edit, id: string) =>
   ('content' in edit && Object.values(edit.content).flat().includes(id));
 
 /** Nothing depends on these, and a throttle or a thin link can hold one up for long. */
-export const canWait = (edit: Edit) =>
+const canWait = (edit: Edit) =>
   isPhoto(edit) || edit.kind === 'sendSupportMessage';
+
+/** The oldest edit that cannot wait, or else the oldest. */
+export const nextToSend = (edits: QueuedEdit[]) =>
+  edits.find(edit => !canWait(edit)) ?? edits[0];
 
 /** Whether an edit would be refused, or end otherwise, if it passed an earlier one. */
 export const mustFollow = (edit: Edit, earlier: Edit) =>

@@ -10,7 +10,7 @@ import {editStamped} from '../slices/clockSlice';
 import {editQueued, editRefused} from '../slices/queueSlice';
 import type {RootState} from '../store/state';
 import {ignore} from './background';
-import {mustFollow} from './editOrder';
+import {mustFollow, nextToSend} from './editOrder';
 import {requestEdit} from './editRequests';
 import {photoPath} from './photoFiles';
 import {acceptWrite, asUser, runOnce, type UserScope} from './userScope';
@@ -81,18 +81,19 @@ const settle = async (scope: UserScope, edit: QueuedEdit) => {
 };
 
 /**
- * Sends the unsent edits that match, oldest first, and rejects when none can get through.
+ * Sends the unsent edits that match, one at a time, and rejects when none can get through.
  * A 500 may befall one edit for ever, so it goes on, and resolves with those that it held back.
  */
 export const sendEdits = async (
   scope: UserScope,
-  matches: (edit: QueuedEdit) => boolean = () => true,
+  matches: (edit: QueuedEdit) => boolean,
 ) => {
   const held = new Set<QueuedEdit>();
   for (;;) {
-    const edit = scope
-      .getState()
-      .queue.unsent.find(each => !held.has(each) && matches(each));
+    const {unsent} = scope.getState().queue;
+    const edit = nextToSend(
+      unsent.filter(each => !held.has(each) && matches(each)),
+    );
     if (!edit) {
       return [...held];
     }

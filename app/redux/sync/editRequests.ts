@@ -61,6 +61,10 @@ export const requestEdit = async (
       return {camels: camel ? put(asDeleted(camel)) : gone};
     }
     case 'setPhoto': {
+      // The camel's deletion may have passed its photo in the queue.
+      if (scope.getState().records.camels[id]?.deleted) {
+        return {};
+      }
       const jpeg = await scope.services.files
         .read(photoPath(scope, edit.photoUrl))
         .catch(storageFailed);

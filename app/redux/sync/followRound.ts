@@ -35,7 +35,7 @@ const roundAsIn = async (
   return round;
 };
 
-const startPolling = (scope: UserScope, roundId: string): Follower => {
+const createFollower = (scope: UserScope, roundId: string): Follower => {
   let timers: ReturnType<typeof setTimeout>[] = [];
   let isDue = true;
   let isAsking = false;
@@ -113,7 +113,7 @@ export const followRound =
       return ignore;
     }
     const {followers} = scope;
-    const follower = followers.get(roundId) ?? startPolling(scope, roundId);
+    const follower = followers.get(roundId) ?? createFollower(scope, roundId);
     follower.watchers += 1;
     followers.set(roundId, follower);
     dispatch(feedsKept([...followers.keys()]));

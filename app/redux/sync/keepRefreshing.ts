@@ -32,7 +32,6 @@ const refreshAll = ({dispatch}: AppStore, scope: UserScope) => {
 export const keepRefreshing = (store: AppStore, scope: UserScope) => {
   let isRegistered = false;
   let isFailing = false;
-  let isStopped = false;
 
   const register = async () => {
     if (!isRegistered) {
@@ -47,7 +46,7 @@ export const keepRefreshing = (store: AppStore, scope: UserScope) => {
       backOff.reset();
     } catch {
       isFailing = store.getState().connection.hasNetwork;
-      if (!isStopped && isOnlineAndOpen(store.getState())) {
+      if (isOnlineAndOpen(store.getState())) {
         backOff.schedule();
       }
     }
@@ -56,9 +55,6 @@ export const keepRefreshing = (store: AppStore, scope: UserScope) => {
 
   return {
     wake: () => (isFailing ? backOff.schedule() : void refresh()),
-    stop: () => {
-      isStopped = true;
-      backOff.cancel();
-    },
+    stop: backOff.stop,
   };
 };

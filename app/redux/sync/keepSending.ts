@@ -1,7 +1,7 @@
 import type {Edit} from '../../models/edit';
 import {failureOf} from '../../models/failure';
-import {createBackOff, ignore} from './background';
-import {canWait} from './editOrder';
+import {createBackOff} from './background';
+import {nextToSend} from './editOrder';
 import {sendEdits} from './editQueue';
 import type {UserScope} from './userScope';
 
@@ -14,25 +14,8 @@ export const keepSending = (scope: UserScope) => {
   let isWoken = false;
   let hurried: Edit | undefined;
 
-  const sendAll = async () => {
-    try {
-      return await sendEdits(scope, () => !isStopped);
-    } catch (error) {
-      const [stuck] = scope.getState().queue.unsent;
-      if (stuck && canWait(stuck)) {
-        await sendEdits(scope, edit => !isStopped && !canWait(edit)).catch(
-          ignore,
-        );
-      }
-      throw error;
-    }
-  };
-
-  const retryLater = (error?: unknown) => {
-    if (!isStopped) {
-      backOff.schedule((failureOf(error).retryAfterS ?? 0) * 1000);
-    }
-  };
+  const retryLater = (error?: unknown) =>
+    backOff.schedule((failureOf(error).retryAfterS ?? 0) * 1000);
 
   const wake = () => {
     isWoken = isSending;
@@ -40,7 +23,7 @@ export const keepSending = (scope: UserScope) => {
       return;
     }
     isSending = true;
-    void sendAll()
+    void sendEdits(scope, () => !isStopped)
       .then(
         held => (held.length > 0 ? retryLater() : backOff.reset()),
         retryLater,
@@ -59,7 +42,7 @@ export const keepSending = (scope: UserScope) => {
     wake,
     /** Cuts the wait short, but only once for each edit, which may itself be what breaks the link. */
     hurry: () => {
-      const [next] = scope.getState().queue.unsent;
+      const next = nextToSend(scope.getState().queue.unsent);
       if (next !== hurried) {
         hurried = next;
         wake();
@@ -67,7 +50,7 @@ export const keepSending = (scope: UserScope) => {
     },
     stop: () => {
       isStopped = true;
-      backOff.reset();
+      backOff.stop();
     },
   };
 };

@@ -13,7 +13,6 @@ const needsProbing = (state: RootState) =>
 
 /** While offline, asks the server now and then, since nothing else would tell that it is back. */
 const keepProbing = (store: AppStore) => {
-  let isStopped = false;
   const probe = async () => {
     try {
       await store.dispatch(transportWith())({
@@ -23,7 +22,7 @@ const keepProbing = (store: AppStore) => {
       // NetInfo can miss a change, and an answer is better evidence.
       store.dispatch(connectionChanged({hasNetwork: true}));
     } catch {
-      if (!isStopped && needsProbing(store.getState())) {
+      if (needsProbing(store.getState())) {
         backOff.schedule();
       }
     }
@@ -49,9 +48,8 @@ const keepProbing = (store: AppStore) => {
       }
     },
     stop: () => {
-      isStopped = true;
       stopObserving();
-      backOff.reset();
+      backOff.stop();
     },
   };
 };

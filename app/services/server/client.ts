@@ -6,10 +6,9 @@ import {
 import axios, {type AxiosResponse} from 'axios';
 import type {ServerLink} from '..';
 import {ApiFailure, type Failure} from '../../models/failure';
+import {createUploader} from './uploads';
 
 const TIMEOUT_MS = 15_000;
-/** Nobody waits for a photo to go up, and on a thin link it would never fit in 15 s. */
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** The server read its clock at some moment between the phone's `sentAt` and `receivedAt`. */
 export interface ClockReading {
@@ -39,7 +38,8 @@ const bodyOf = ({data, config}: AxiosResponse<unknown>): unknown => {
 };
 
 const silenceOf = (error: unknown): Failure =>
-  axios.isAxiosError(error) && error.code === 'ETIMEDOUT'
+  axios.isCancel(error) ||
+  (axios.isAxiosError(error) && error.code === 'ETIMEDOUT')
     ? {code: 'timeout', message: 'The server took too long'}
     : {code: 'offline', message: 'The server could not be reached'};
 
@@ -48,9 +48,11 @@ export const createClient = ({url, adapter}: ServerLink) => {
   const http = axios.create({
     baseURL: url,
     adapter,
+    timeout: TIMEOUT_MS,
     validateStatus: null,
     transitional: {clarifyTimeoutError: true},
   });
+  const upload = createUploader(http, TIMEOUT_MS);
 
   let sentCount = 0;
   let latestAnswered = 0;
@@ -68,17 +70,11 @@ export const createClient = ({url, adapter}: ServerLink) => {
       throw new ApiFailure(silenceOf(error));
     };
     const sentAt = Date.now();
-    const reply = await http
-      .request<unknown>({
-        ...request,
-        headers: {
-          ...request.headers,
-          authorization: token && `Bearer ${token}`,
-        },
-        timeout:
-          request.data instanceof ArrayBuffer ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
-      })
-      .catch(unanswered);
+    const send = request.data instanceof ArrayBuffer ? upload : http<unknown>;
+    const reply = await send({
+      ...request,
+      headers: {...request.headers, authorization: token && `Bearer ${token}`},
+    }).catch(unanswered);
 
     const serverTime = Date.parse(String(reply.headers[SERVER_TIME_HEADER]));
     // A proxy or a captive portal answers too, but without the server's clock.
