@@ -7,8 +7,13 @@ export const MAX_ROUNDS_PER_STATS_QUERY = 10;
 export const timeBasisSchema = z.enum(['running', 'elapsed']);
 export type TimeBasis = z.infer<typeof timeBasisSchema>;
 
-/** Why a result cannot be trusted as a best time. */
-export const resultMarkSchema = z.enum(['no_data', 'gap', 'no_fix_at_start']);
+/** Why a result cannot be trusted as a best time or top speed. */
+export const resultMarkSchema = z.enum([
+  'no_data',
+  'gap',
+  'jump',
+  'no_fix_at_start',
+]);
 export type ResultMark = z.infer<typeof resultMarkSchema>;
 
 /** All that is measured of one camel in one round. */
@@ -20,7 +25,7 @@ export const runSummarySchema = z.object({
   finished: z.boolean(),
   /** Seconds for each full 500 m. */
   splits: z.array(z.number()),
-  /** Indexes of the splits that a gap touches, whose times are estimates. `splits.length` is the last stretch. */
+  /** Indexes of the splits that a gap or a jump touches, whose times are estimates. `splits.length` is the last stretch. */
   gapSplits: z.array(z.int()),
   /** What was covered after the last full split. */
   lastStretch: z.object({distanceM: z.number(), timeS: z.number()}).nullable(),
@@ -28,7 +33,7 @@ export const runSummarySchema = z.object({
   /** From the camel's own break over the round's distance. Null if either was not seen. */
   runningTimeS: z.number().nullable(),
   lastKmSpeedMs: z.number().nullable(),
-  /** Speed over distance, as `[distanceM, speedMs]`. A third value, true, marks an average across a gap. */
+  /** Speed over distance, as `[distanceM, speedMs]`. A third value, true, marks an estimate across a gap or a jump. */
   curve: z.array(z.tuple([z.number(), z.number(), z.literal(true).optional()])),
   /** The thinned trail as an encoded polyline. */
   path: z.string(),

@@ -3,19 +3,14 @@ import {
   MIN_ROUND_DISTANCE_M,
   ROUND_TIME_LIMIT_MS,
 } from '../contract/rounds.ts';
-import {
-  type Fix,
-  inTimeOrder,
-  pairsOf,
-  secondsBetween,
-  speedBetween,
-} from './fix.ts';
+import {type Fix, secondsBetween} from './fix.ts';
 import {fastSpellsOf, type Gallop, gallopsOf} from './gallops.ts';
 import {GAP_MS, gapsIn} from './plausibility.ts';
 import {isWithin, type TimeSpan} from './round.ts';
 import {averageSpeedMs} from './standing.ts';
 import {traceRun} from './trace.ts';
 import {LINE_TOLERANCE_M} from './trail.ts';
+import {onFootOf} from './vehicles.ts';
 
 /**
  * Only the fixes this near a run bear on it. For the runs that broke from A to B,
@@ -26,11 +21,8 @@ export const LONGEST_RUN_MS = ROUND_TIME_LIMIT_MS;
 export const BROKE_TOGETHER_MS = 20_000;
 
 const SHORTEST_RUN_M = 500;
-/** No camel holds 54 km/h for half a minute. */
-const ROAD_SPEED_MS = 15;
-const ROAD_SPELL_MS = 30_000;
-/** Nor is one loaded or unloaded this fast, so a gallop so near a road is the lorry's. */
-const LOADING_MS = 3 * 60_000;
+/** Over a fifth faster than the best races average. */
+const FASTEST_RUN_MS = 50 / 3.6;
 /** A round that starts before a camel's break finds it a drift away from where it broke. */
 const DRIFT_M = 10;
 
@@ -42,24 +34,6 @@ export interface LoggedRun {
   avgSpeedMs: number;
   hasGap: boolean;
 }
-
-/** The moments at which the tracker had been at road speed for a spell. */
-const roadTimesOf = (fixes: readonly Fix[]) => {
-  const times: number[] = [];
-  let spell: Fix[] = [];
-  for (const [from, to] of pairsOf(fixes)) {
-    spell = speedBetween(from, to) > ROAD_SPEED_MS ? [...spell, from] : [];
-    const [start] = spell;
-    // One wild fix makes two fast steps, however long they take.
-    if (start && spell.length > 2 && to.t - start.t >= ROAD_SPELL_MS) {
-      if (speedBetween(start, to) > ROAD_SPEED_MS) {
-        times.push(start.t, to.t);
-      }
-      spell.shift();
-    }
-  }
-  return times;
-};
 
 const runOf = (fixes: readonly Fix[], {brokeAt, endedAt}: Gallop) => {
   const round = {startedAt: brokeAt, endedAt, distanceM: Infinity};
@@ -76,20 +50,13 @@ const runOf = (fixes: readonly Fix[], {brokeAt, endedAt}: Gallop) => {
 };
 
 /** The runs of over 500 m in one camel's fixes, oldest first. */
-export const findRuns = (fixes: readonly Fix[]): LoggedRun[] => {
-  const roadTimes = roadTimesOf(inTimeOrder(fixes));
-  const onFoot = ({brokeAt, endedAt}: Gallop) => {
-    const around = {from: brokeAt - LOADING_MS, to: endedAt + LOADING_MS};
-    return (
-      endedAt - brokeAt <= LONGEST_RUN_MS &&
-      !roadTimes.some(t => isWithin(around, t))
-    );
-  };
-  return gallopsOf(fixes)
-    .filter(onFoot)
+export const findRuns = (fixes: readonly Fix[]): LoggedRun[] =>
+  onFootOf(gallopsOf(fixes), fixes)
+    .filter(({brokeAt, endedAt}) => endedAt - brokeAt <= LONGEST_RUN_MS)
     .map(gallop => runOf(fixes, gallop))
-    .filter(run => run.distanceM > SHORTEST_RUN_M);
-};
+    .filter(
+      run => run.distanceM > SHORTEST_RUN_M && run.avgSpeedMs < FASTEST_RUN_MS,
+    );
 
 type Break = Pick<LoggedRun, 'brokeAt'>;
 

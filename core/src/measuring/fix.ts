@@ -1,11 +1,4 @@
 import {distance} from '@turf/distance';
-import type {FixRejection} from '../contract/deviceLink.ts';
-import {instant} from '../input/fields.ts';
-
-export const FIX_LOG_DAYS = 30;
-export const FIX_LOG_MS = FIX_LOG_DAYS * 86_400_000;
-const CLOCK_AHEAD_MS = 30_000;
-const ABSURD_SPEED_MS = 100;
 
 export interface Place {
   lat: number;
@@ -19,38 +12,6 @@ export interface Fix extends Place {
   speedMs?: number;
 }
 
-const isNumber = (value: unknown): value is number => Number.isFinite(value);
-
-/** Why no tracker can be at this place. Null if one can. */
-export const faultOf = ({lat, lng}: Place): FixRejection | null => {
-  if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
-    return lat === 0 && lng === 0 ? 'null_island' : null;
-  }
-  return 'out_of_range';
-};
-
-/** Reads one entry of a device's report, or says why it is unusable. */
-export const readFix = (raw: unknown, now: number): Fix | FixRejection => {
-  const {t: time, lat, lng, speedMs} = (raw ?? {}) as Record<string, unknown>;
-  const t = Date.parse(instant.safeParse(time).data ?? '');
-  if (!isNumber(t) || !isNumber(lat) || !isNumber(lng)) {
-    return 'malformed';
-  }
-  const fault = faultOf({lat, lng});
-  if (fault) {
-    return fault;
-  }
-  if (t > now + CLOCK_AHEAD_MS) {
-    return 'in_future';
-  }
-  if (t < now - FIX_LOG_MS) {
-    return 'too_old';
-  }
-  return isNumber(speedMs) && speedMs >= 0 && speedMs <= ABSURD_SPEED_MS
-    ? {t, lat, lng, speedMs}
-    : {t, lat, lng};
-};
-
 /** Oldest first, one fix for each moment. Which one does not depend on the order given. */
 export const inTimeOrder = (fixes: readonly Fix[]): Fix[] =>
   [...fixes]
@@ -63,8 +24,20 @@ export const inTimeOrder = (fixes: readonly Fix[]): Fix[] =>
     )
     .filter((fix, index, sorted) => fix.t !== sorted[index - 1]?.t);
 
+export const isSamePlace = (a: Place, b: Place): boolean =>
+  a.lat === b.lat && a.lng === b.lng;
+
 export const metresBetween = (a: Place, b: Place): number =>
   distance([a.lng, a.lat], [b.lng, b.lat], {units: 'meters'});
+
+/** The change of heading at `via`, by the law of cosines. NaN if it is one of the ends. */
+export const turnDegOf = (from: Place, via: Place, to: Place): number => {
+  const inM = metresBetween(from, via);
+  const outM = metresBetween(via, to);
+  const cosine =
+    (metresBetween(from, to) ** 2 - inM ** 2 - outM ** 2) / (2 * inM * outM);
+  return (Math.acos(Math.max(-1, Math.min(cosine, 1))) * 180) / Math.PI;
+};
 
 export const secondsBetween = (from: number, to: number): number =>
   (to - from) / 1000;

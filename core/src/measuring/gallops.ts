@@ -1,11 +1,9 @@
 import {breakTimeOf} from './breakTime.ts';
 import {type Fix, metresBetween, pairsOf, speedBetween} from './fix.ts';
 import {reportsStanding} from './jitter.ts';
-import {GAP_MS} from './plausibility.ts';
+import {GAP_MS, RUNNING_SPEED_MS} from './plausibility.ts';
 import {plausibleOf} from './trace.ts';
 
-/** Well above a walk, and below the slowest training trot. */
-const RUNNING_SPEED_MS = 3.5;
 /** A camel that slows for no longer than this is still on the same run. */
 const LONGEST_LULL_MS = 10_000;
 /** What a camel did in a longer silence is not known. */
@@ -19,6 +17,7 @@ export interface Gallop {
   endedAt: number;
   /** False if the camel was already running when its fixes began or resumed. */
   breakSeen: boolean;
+  fixes: Fix[];
 }
 
 /** A device that never reports movement may have its speed stuck at zero. */
@@ -63,6 +62,6 @@ export const gallopsOf = (fixes: readonly Fix[]): Gallop[] => {
       (before !== undefined && start.t - before.t <= LONGEST_GAP_MS);
     const breakSeen = seenSlow && next.t - start.t <= GAP_MS;
     const brokeAt = seenSlow ? breakTimeOf(plausible, first) : start.t;
-    return [{brokeAt, endedAt, breakSeen}];
+    return [{brokeAt, endedAt, breakSeen, fixes: spell}];
   });
 };

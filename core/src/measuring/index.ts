@@ -9,18 +9,11 @@ export {
   RUN_MARGIN_MS,
   setsOffWith,
 } from './findRuns.ts';
-export {
-  type Fix,
-  FIX_LOG_DAYS,
-  FIX_LOG_MS,
-  inTimeOrder,
-  metresBetween,
-  type Place,
-  readFix,
-} from './fix.ts';
+export {type Fix, inTimeOrder, metresBetween, type Place} from './fix.ts';
 export {levelStandings} from './level.ts';
 export {measureRun} from './measureRun.ts';
 export {decodePath, METRES_PER_DEGREE, thinTrail} from './path.ts';
+export {FIX_LOG_DAYS, FIX_LOG_MS, readFix} from './readFix.ts';
 export {standingsAt} from './replay.ts';
 export {fixWindowOf, type MeasuredRound, type TimeSpan} from './round.ts';
 export {

@@ -1,24 +1,18 @@
-import {type Fix, metresBetween, type Place} from './fix.ts';
+import {type Fix, type Place, turnDegOf} from './fix.ts';
 import type {TrailPoint} from './trail.ts';
 
 export const MIN_SPEED_MS = 0.5;
-const MIN_STEP_M = 2;
+export const MIN_STEP_M = 2;
 /** A camel that moves at all is counted again within this. */
 export const SLOWEST_STEP_MS = (MIN_STEP_M / MIN_SPEED_MS) * 1000;
 /** No standing receiver strays this far, so beyond it the camel has moved. */
 const MAX_STRAY_M = 50;
+const DOUBLING_BACK_DEG = 120;
 
 type Jitter = 'standing' | 'under_2_m' | 'scatter';
 
 export const reportsStanding = ({speedMs}: Fix): boolean =>
   (speedMs ?? Infinity) < MIN_SPEED_MS;
-
-/** Whether the corner at `via` is sharper than 60°, by the law of cosines. */
-const doublesBack = (from: Place, via: Place, to: Place) => {
-  const inM = metresBetween(from, via);
-  const outM = metresBetween(via, to);
-  return metresBetween(from, to) ** 2 < inM ** 2 + outM ** 2 - inM * outM;
-};
 
 export interface Footing {
   /** The trail's last point. */
@@ -36,7 +30,7 @@ export interface Footing {
 const beginsScatter = ({counted, countedBefore, stoodAtM}: Footing, fix: Fix) =>
   countedBefore !== null &&
   counted.distanceM - stoodAtM <= MAX_STRAY_M &&
-  doublesBack(countedBefore, counted, fix);
+  turnDegOf(countedBefore, counted, fix) > DOUBLING_BACK_DEG;
 
 /** Why a plausible fix, `movedM` from the trail's end, adds no distance. Null if it does. */
 export const jitterOf = (

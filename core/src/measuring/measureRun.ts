@@ -1,5 +1,6 @@
 import type {ResultMark, RunSummary} from '../contract/results.ts';
 import type {Fix} from './fix.ts';
+import {doubtfulStepsIn, jumpsIn} from './jumps.ts';
 import {encodePath} from './path.ts';
 import {gapsIn} from './plausibility.ts';
 import type {MeasuredRound, TimeSpan} from './round.ts';
@@ -15,15 +16,18 @@ const NEAR_START_MS = 5000;
 const marksOf = (
   origin: TrailPoint | undefined,
   gaps: readonly TimeSpan[],
+  jumps: readonly TimeSpan[],
   round: MeasuredRound,
 ): ResultMark[] => {
   if (!origin) {
     return ['no_data'];
   }
-  const marks: ResultMark[] = gaps.length > 0 ? ['gap'] : [];
-  return origin.t - round.startedAt > NEAR_START_MS
-    ? [...marks, 'no_fix_at_start']
-    : marks;
+  const marks = [
+    gaps.length > 0 && 'gap',
+    jumps.length > 0 && 'jump',
+    origin.t - round.startedAt > NEAR_START_MS && 'no_fix_at_start',
+  ] as const;
+  return marks.filter(mark => mark !== false);
 };
 
 /** A camel's result from the fixes in `fixWindowOf(round)`, in any order. */
@@ -31,26 +35,30 @@ export const measureRun = (
   fixes: readonly Fix[],
   round: MeasuredRound,
 ): RunSummary => {
-  const {measure, points: trail, plausible} = traceRun(fixes, round);
+  const trace = traceRun(fixes, round);
+  const {measure, points: trail, plausible} = trace;
+  const [origin] = trail;
   const clockAt = round.endedAt ?? plausible.at(-1)?.t ?? round.startedAt;
   const standing = standingOf({measure, lastHeardAt: null}, round, clockAt);
   // A tracker that dies leaves a gap that lasts until End.
   const end = standing.finished ? [] : [{t: clockAt}];
   const gaps = gapsIn([...plausible, ...end], round.startedAt);
+  const jumps = jumpsIn(trace, fixes);
+  const estimated = [...gaps, ...jumps];
+  const marks = marksOf(origin, gaps, jumps, round);
   return {
-    totalTimeS: trail.length > 0 ? standing.elapsedS : 0,
+    totalTimeS: origin ? standing.elapsedS : 0,
     distanceM: standing.distanceM,
     avgSpeedMs: standing.avgSpeedMs,
-    topSpeedMs: topSpeedOf(trail) || standing.avgSpeedMs,
+    topSpeedMs:
+      topSpeedOf(trail, [...jumps, ...doubtfulStepsIn(trace)]) ||
+      standing.avgSpeedMs,
     finished: standing.finished,
-    ...splitsOf(trail, round.startedAt, gaps),
-    marks: marksOf(trail[0], gaps, round),
-    runningTimeS: runningTimeOf(fixes, round, {
-      ...standing,
-      gapMarked: gaps.length > 0,
-    }),
+    ...splitsOf(trail, round.startedAt, estimated),
+    marks,
+    runningTimeS: runningTimeOf(fixes, round, {...standing, marks}),
     lastKmSpeedMs: lastKmSpeedOf(trail),
-    curve: curveOf(trail, gaps),
+    curve: curveOf(trail, estimated),
     path: encodePath(trail),
   };
 };

@@ -1,39 +1,84 @@
 import {type Fix, pairsOf, speedBetween} from './fix.ts';
 
 export const MAX_SPEED_MS = 25;
+/** Well above a walk, and below the slowest training trot. */
+export const RUNNING_SPEED_MS = 3.5;
 export const GAP_MS = 15_000;
+/** How long a receiver may take to find its place after it wakes. */
+export const WAKING_MS = 30_000;
+/** Keeps the rivals few, however dense the fixes. */
+const RIVAL_SPACING_MS = 750;
 
 /** What it takes to judge whether the next fix is plausible. */
 export interface Screening {
   /** The newest plausible fix, jitter included. */
   last: Fix;
-  /** It is the first, or the first after a gap, and no successor has confirmed it. */
-  doubtful: boolean;
-  /** The newest fix that disagrees with a doubtful one. */
-  rival: Fix | null;
+  /** The time of the first fix, or the first after a gap, while the fixes since can be outvoted. */
+  wokeAt?: number;
+  /** Later fixes that disagree with `last` and agree with each other. */
+  rivals?: Fix[];
 }
 
 type Screened =
   | {verdict: 'plausible' | 'too_fast'; screening: Screening}
-  /** The doubtful fix was wrong: forget it, and screen `rival` and this fix again. */
-  | {verdict: 'outvoted'; rival: Fix};
+  /** The receiver woke in the wrong place: forget its fixes since, and screen these again. */
+  | {verdict: 'outvoted'; since: number; rivals: Fix[]};
 
-const agree = (from: Fix, to: Fix) => speedBetween(from, to) <= MAX_SPEED_MS;
+/** Whether the receiver has just woken, and no successor has confirmed its fix. */
+export const isDoubtful = (screening: Screening | null): boolean =>
+  screening !== null && screening.wokeAt === screening.last.t;
+
+const plausibleAfter = (
+  {last, wokeAt}: Screening,
+  fix: Fix,
+  speedMs: number,
+): Screening => {
+  if (fix.t - last.t > GAP_MS) {
+    return {last: fix, wokeAt: fix.t};
+  }
+  // A receiver can hold a wrong place for any time, but it does not run there.
+  const settled =
+    wokeAt === undefined ||
+    (fix.t - wokeAt >= WAKING_MS && speedMs >= RUNNING_SPEED_MS);
+  return settled ? {last: fix} : {last: fix, wokeAt};
+};
+
+/** The rivals, if the fix goes on from them. A jump looks half as fast one fix later, and could pass. */
+const alliesOf = ({rivals = []}: Screening, fix: Fix, fromLastMs: number) => {
+  const rival = rivals.at(-1);
+  return rival &&
+    fromLastMs > MAX_SPEED_MS / 2 &&
+    speedBetween(rival, fix) <= Math.min(fromLastMs, MAX_SPEED_MS)
+    ? rivals
+    : [];
+};
 
 export const screenFix = (screening: Screening | null, fix: Fix): Screened => {
-  if (!screening || agree(screening.last, fix)) {
-    const doubtful = !screening || fix.t - screening.last.t > GAP_MS;
+  if (!screening) {
+    return {verdict: 'plausible', screening: {last: fix, wokeAt: fix.t}};
+  }
+  const {last, wokeAt} = screening;
+  const speedMs = speedBetween(last, fix);
+  const allies = alliesOf(screening, fix, speedMs);
+  if (wokeAt !== undefined && allies[0]) {
+    const outlasts = fix.t - allies[0].t > last.t - wokeAt;
+    if (outlasts || fix.t - last.t > GAP_MS) {
+      return {verdict: 'outvoted', since: wokeAt, rivals: [...allies, fix]};
+    }
+  }
+  if (speedMs <= MAX_SPEED_MS) {
     return {
       verdict: 'plausible',
-      screening: {last: fix, doubtful, rival: null},
+      screening: plausibleAfter(screening, fix, speedMs),
     };
   }
-  if (screening.rival && agree(screening.rival, fix)) {
-    return {verdict: 'outvoted', rival: screening.rival};
-  }
+  const isDense = allies.some(({t}) => fix.t - t < RIVAL_SPACING_MS);
   return {
     verdict: 'too_fast',
-    screening: screening.doubtful ? {...screening, rival: fix} : screening,
+    screening:
+      wokeAt === undefined || isDense
+        ? screening
+        : {...screening, rivals: [...allies, fix]},
   };
 };
 

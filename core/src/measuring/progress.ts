@@ -1,6 +1,7 @@
 import {
   between,
   type Fix,
+  isSamePlace,
   metresBetween,
   secondsBetween,
   speedBetween,
@@ -13,6 +14,7 @@ import {
   SLOWEST_STEP_MS,
 } from './jitter.ts';
 import {type Approach, originOf, wasStanding} from './origin.ts';
+import {GAP_MS} from './plausibility.ts';
 import type {MeasuredRound} from './round.ts';
 import {
   LINE_TOLERANCE_M,
@@ -28,6 +30,7 @@ const DENSE_FIXES_MS = 750;
 
 /** How far the plausible fixes have brought a camel. */
 export interface Progress extends Omit<Footing, 'counted'> {
+  /** Kept for one step into the trail, since the next can still move the origin. */
   approach: Approach | null;
   /** Null until a fix from Start on has begun the trail. */
   counted: TrailPoint | null;
@@ -76,16 +79,16 @@ const step = (
     fix.t - previous.t < DENSE_FIXES_MS && fix.t - counted.t < SLOWEST_STEP_MS;
   const from = isDense ? counted : previous;
   // At a gallop every fix is counted, and one haversine serves for both.
-  const stepSpeedMs =
-    from.lat === counted.lat && from.lng === counted.lng
-      ? movedM / secondsBetween(from.t, fix.t)
-      : speedBetween(from, fix);
+  const stepSpeedMs = isSamePlace(from, counted)
+    ? movedM / secondsBetween(from.t, fix.t)
+    : speedBetween(from, fix);
   const stands = !isDense && stepSpeedMs < MIN_SPEED_MS;
   const jitter = jitterOf(progress, fix, movedM, stands);
   if (jitter) {
     return {
       progress: {
         ...progress,
+        approach: null,
         stoodAtM: jitter === 'standing' ? counted.distanceM : progress.stoodAtM,
         scattering: progress.scattering || jitter === 'scatter',
         // A walk at 1 s reports is counted every other fix, and keeps its speed between.
@@ -125,6 +128,56 @@ const step = (
   };
 };
 
+/** Begins the trail at `origin`, and takes it on to the first fix from Start on. */
+const begin = (
+  approach: Approach | null,
+  origin: TrailPoint,
+  fix: Fix,
+  round: MeasuredRound,
+): Move => {
+  const begun = {...NO_PROGRESS, counted: origin};
+  const {progress, points} =
+    approach && fix.t > origin.t
+      ? step(begun, approach.fix, fix, round)
+      : {progress: begun, points: []};
+  if (!approach || points.length === 0) {
+    return {progress, points: [origin]};
+  }
+  // The wait before Start is no part of the first speed shown.
+  const speedMs = wasStanding(approach)
+    ? speedBetween(origin, fix)
+    : progress.speedMs;
+  return {
+    progress: {...progress, approach, speedMs},
+    points: [origin, ...points],
+  };
+};
+
+/** Begins the trail anew if its second step shows that the camel left before Start. */
+const beginAgain = (
+  {approach, countedBefore}: Progress,
+  first: Fix,
+  second: Fix,
+  round: MeasuredRound,
+): Move | null => {
+  const paceMs = speedBetween(first, second);
+  const origin = originOf(approach, first, round.startedAt, paceMs);
+  if (
+    second.t - first.t > GAP_MS ||
+    (countedBefore && isSamePlace(origin, countedBefore))
+  ) {
+    return null;
+  }
+  const begun = begin(approach, origin, first, round);
+  const move = moveTo(
+    {...begun.progress, approach: null},
+    first,
+    second,
+    round,
+  );
+  return {...move, points: [...begun.points, ...move.points]};
+};
+
 const isUnderWay = (progress: Progress): progress is Progress & Footing =>
   progress.counted !== null;
 
@@ -140,26 +193,13 @@ export const moveTo = (
     return {progress: {...NO_PROGRESS, approach: {fix, speedMs}}, points: []};
   }
   if (previous && isUnderWay(progress)) {
-    return step(progress, previous, fix, round);
+    return (
+      (progress.approach && beginAgain(progress, previous, fix, round)) ??
+      step(progress, previous, fix, round)
+    );
   }
   const origin = originOf(progress.approach, fix, round.startedAt);
-  if (origin.t > (round.endedAt ?? Infinity)) {
-    return {progress, points: []};
-  }
-  const begun = {...progress, counted: origin};
-  const move =
-    previous && fix.t > origin.t
-      ? step(begun, previous, fix, round)
-      : {progress: begun, points: []};
-  // The wait before Start is no part of the first speed shown.
-  const speedMs =
-    move.points.length > 0 &&
-    progress.approach &&
-    wasStanding(progress.approach)
-      ? speedBetween(origin, fix)
-      : move.progress.speedMs;
-  return {
-    progress: {...move.progress, speedMs},
-    points: [origin, ...move.points],
-  };
+  return origin.t > (round.endedAt ?? Infinity)
+    ? {progress, points: []}
+    : begin(progress.approach, origin, fix, round);
 };

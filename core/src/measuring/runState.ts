@@ -83,7 +83,9 @@ export const remeasureRun = (
     round,
     earlier.measure,
   );
-  const settled = trailLengthOf(earlier.measure.beforeDoubt ?? earlier.measure);
+  // A later fix may have taken earlier points out of the stored trail.
+  const retracted = (state.measure.retractedAt ?? -Infinity) >= since;
+  const settled = retracted ? 0 : trailLengthOf(earlier.measure);
   return updateOf(state, newFixes, {
     measure,
     points: [

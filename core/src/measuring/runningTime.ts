@@ -1,5 +1,7 @@
+import type {ResultMark} from '../contract/results.ts';
 import {type Fix, secondsBetween} from './fix.ts';
 import {type Gallop, gallopsOf} from './gallops.ts';
+import {jumpsIn} from './jumps.ts';
 import {gapsIn} from './plausibility.ts';
 import {fixWindowOf, isWithin, type MeasuredRound} from './round.ts';
 import {traceRun} from './trace.ts';
@@ -14,20 +16,23 @@ const LAST_STRIDES_S = 2;
 interface FromStart {
   elapsedS: number;
   finished: boolean;
-  gapMarked: boolean;
+  marks: ResultMark[];
 }
 
 const timeOver = (
   fixes: readonly Fix[],
   fromBreak: MeasuredRound,
-  {finished, gapMarked}: FromStart,
+  {finished, marks}: FromStart,
 ) => {
-  const {measure, plausible} = traceRun(fixes, fromBreak);
-  const {counted, speedMs, stoppedBy} = measure.progress;
-  // A gap that the result does not show would pass as a sound time.
-  const hiddenGap =
-    !gapMarked && gapsIn(plausible, fromBreak.startedAt).length > 0;
-  if (!counted || hiddenGap) {
+  const trace = traceRun(fixes, fromBreak);
+  const {counted, speedMs, stoppedBy} = trace.measure.progress;
+  const faults = [
+    ...gapsIn(trace.plausible, fromBreak.startedAt),
+    ...jumpsIn(trace, fixes),
+  ];
+  // A fault that the result does not show would pass as a sound time.
+  const isShown = marks.includes('gap') || marks.includes('jump');
+  if (!counted || (faults.length > 0 && !isShown)) {
     return null;
   }
   const timeS = secondsBetween(fromBreak.startedAt, counted.t);

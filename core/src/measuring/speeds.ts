@@ -15,21 +15,24 @@ const TOP_SPEED_WINDOW_S = 4.999;
 const CURVE_POINTS = 60;
 const LAST_KM_M = 1000;
 
-const stepsOf = (trail: readonly TrailPoint[]) =>
-  pairsOf(trail).map(([from, to]) => ({
-    lengthM: to.distanceM - from.distanceM,
-    timeS: movingTimeS(from, to),
-    sinceLastS: secondsBetween(from.t, to.t),
-    endM: to.distanceM,
-    endAt: to.t,
-  }));
+const stepsOf = (trail: readonly TrailPoint[], unsure: readonly TimeSpan[]) =>
+  pairsOf(trail).map(([from, to]) => {
+    const timeS = movingTimeS(from, to);
+    return {
+      lengthM: to.distanceM - from.distanceM,
+      timeS,
+      sinceLastS: secondsBetween(from.t, to.t),
+      endM: to.distanceM,
+      isUnsure: isTouchedBy(unsure, to.t - Math.round(timeS * 1000), to.t),
+    };
+  });
 type Steps = ReturnType<typeof stepsOf>;
 
 const windowFrom = (steps: Steps, first: number) => {
   const window = {lengthM: 0, timeS: 0};
   for (let index = first; window.timeS < TOP_SPEED_WINDOW_S; index++) {
     const step = steps[index];
-    if (!step || step.timeS * 1000 > GAP_MS) {
+    if (!step || step.isUnsure || step.timeS * 1000 > GAP_MS) {
       return 0;
     }
     window.lengthM += step.lengthM;
@@ -40,9 +43,12 @@ const windowFrom = (steps: Steps, first: number) => {
   return averageSpeedMs(window.lengthM, window.timeS);
 };
 
-/** The best over at least 5 s without a gap. Zero if the trail has no such window. */
-export const topSpeedOf = (trail: readonly TrailPoint[]): number =>
-  stepsOf(trail).reduce(
+/** The best over at least 5 s clear of gaps and of the `unsure` spans. Zero if the trail has no such window. */
+export const topSpeedOf = (
+  trail: readonly TrailPoint[],
+  unsure: readonly TimeSpan[],
+): number =>
+  stepsOf(trail, unsure).reduce(
     (best, _, first, steps) => Math.max(best, windowFrom(steps, first)),
     0,
   );
@@ -77,22 +83,21 @@ const stretchesOf = (steps: Steps): Steps[] => {
 /** Each point is the speed over the stretch that ends there. */
 export const curveOf = (
   trail: readonly TrailPoint[],
-  gaps: readonly TimeSpan[],
+  unsure: readonly TimeSpan[],
 ): RunSummary['curve'] =>
-  stretchesOf(stepsOf(trail).filter(({lengthM}) => lengthM > 0)).map(steps => {
-    const speedMs = averageSpeedMs(
-      totalOf(steps, 'lengthM'),
-      totalOf(steps, 'timeS'),
-    );
-    const point: [number, number] = [
-      Math.round(steps.at(-1)?.endM ?? 0),
-      Math.round(speedMs * 100) / 100,
-    ];
-    const estimated = steps.some(({endAt, timeS}) =>
-      isTouchedBy(gaps, endAt - Math.round(timeS * 1000), endAt),
-    );
-    return estimated ? [...point, true] : point;
-  });
+  stretchesOf(stepsOf(trail, unsure).filter(({lengthM}) => lengthM > 0)).map(
+    steps => {
+      const speedMs = averageSpeedMs(
+        totalOf(steps, 'lengthM'),
+        totalOf(steps, 'timeS'),
+      );
+      const point: [number, number] = [
+        Math.round(steps.at(-1)?.endM ?? 0),
+        Math.round(speedMs * 100) / 100,
+      ];
+      return steps.some(step => step.isUnsure) ? [...point, true] : point;
+    },
+  );
 
 export const lastKmSpeedOf = (trail: readonly TrailPoint[]): number | null => {
   const end = trail.at(-1);

@@ -1,6 +1,7 @@
-import {faultOf, type Fix, inTimeOrder} from './fix.ts';
-import {screenFix, type Screening} from './plausibility.ts';
+import {type Fix, inTimeOrder} from './fix.ts';
+import {isDoubtful, screenFix, type Screening} from './plausibility.ts';
 import {type Move, moveTo, NO_PROGRESS, type Progress} from './progress.ts';
+import {faultOf} from './readFix.ts';
 import {isWithin, type MeasuredRound, measuredSpanOf} from './round.ts';
 import type {TrailPoint} from './trail.ts';
 
@@ -11,16 +12,17 @@ interface Checkpoint {
 
 /** All that measuring remembers from one fix to the next. */
 export interface Measure extends Checkpoint {
-  /** How things stood before the doubtful fix, in case it is outvoted. */
-  beforeDoubt: Checkpoint | null;
+  /** How things stood before the last gap, while the fixes since can be outvoted. */
+  beforeGap?: Checkpoint;
   /** The time of the newest fix that was judged. One from before it comes late. */
   judgedUntil: number | null;
+  /** The time of the newest fix that took points back. */
+  retractedAt?: number;
 }
 
 export const NO_MEASURE: Measure = {
   screening: null,
   progress: NO_PROGRESS,
-  beforeDoubt: null,
   judgedUntil: null,
 };
 
@@ -32,50 +34,57 @@ export interface Trace {
   plausible: Fix[];
 }
 
-export const trailLengthOf = ({progress}: Checkpoint): number =>
+export const trailLengthOf = ({progress}: Pick<Measure, 'progress'>): number =>
   progress.counted ? progress.counted.trailIndex + 1 : 0;
 
+const cutTrail = (trace: Trace, length: number) => {
+  if (length < trailLengthOf(trace.measure)) {
+    trace.points = trace.points.filter(point => point.trailIndex < length);
+    trace.measure.retractedAt = trace.measure.judgedUntil ?? undefined;
+  }
+};
+
 const record = (trace: Trace, {progress, points}: Move) => {
+  cutTrail(trace, points[0]?.trailIndex ?? Infinity);
   trace.measure.progress = progress;
   trace.points.push(...points);
 };
 
 /** A doubtful fix that would finish the camel was held back. Confirmed, it does. */
 const confirmDoubtful = (trace: Trace, round: MeasuredRound) => {
-  const {beforeDoubt, screening} = trace.measure;
-  if (beforeDoubt && screening) {
-    const previous = beforeDoubt.screening?.last;
-    const move = moveTo(beforeDoubt.progress, previous, screening.last, round);
+  const {beforeGap, screening} = trace.measure;
+  if (beforeGap && screening && isDoubtful(screening)) {
+    const previous = beforeGap.screening?.last;
+    const move = moveTo(beforeGap.progress, previous, screening.last, round);
     if (move.progress.stoppedBy === 'finish') {
       record(trace, move);
     }
-    trace.measure.screening = {...screening, doubtful: false, rival: null};
-    trace.measure.beforeDoubt = null;
+    trace.measure.screening = {last: screening.last};
   }
 };
 
-const forgetDoubtful = (trace: Trace) => {
-  const {beforeDoubt, screening} = trace.measure;
-  if (beforeDoubt && screening) {
-    const kept = trailLengthOf(beforeDoubt);
-    trace.measure = {...trace.measure, ...beforeDoubt, beforeDoubt: null};
-    trace.points = trace.points.filter(point => point.trailIndex < kept);
+const forgetSince = (trace: Trace, wokeAt: number) => {
+  const {screening, progress} = trace.measure.beforeGap ?? NO_MEASURE;
+  cutTrail(trace, trailLengthOf({progress}));
+  Object.assign(trace.measure, {screening, progress, beforeGap: undefined});
+  while ((trace.plausible.at(-1)?.t ?? -Infinity) >= wokeAt) {
     trace.plausible.pop();
   }
 };
 
 const accept = (trace: Trace, screening: Screening, round: MeasuredRound) => {
   const {measure} = trace;
-  const {last: fix, doubtful} = screening;
-  const move = moveTo(measure.progress, measure.screening?.last, fix, round);
-  if (doubtful) {
-    measure.beforeDoubt = {
-      screening: measure.screening,
-      progress: measure.progress,
-    };
+  const {progress} = measure;
+  const previous = measure.screening?.last;
+  const move = moveTo(progress, previous, screening.last, round);
+  const doubtful = isDoubtful(screening);
+  if (doubtful && previous) {
+    measure.beforeGap = {screening: {last: previous}, progress};
+  } else if (measure.beforeGap && screening.wokeAt === undefined) {
+    measure.beforeGap = undefined;
   }
   measure.screening = screening;
-  trace.plausible.push(fix);
+  trace.plausible.push(screening.last);
   if (!doubtful || move.progress.stoppedBy !== 'finish') {
     record(trace, move);
   }
@@ -88,9 +97,8 @@ const judge = (trace: Trace, fix: Fix, round: MeasuredRound) => {
       trace.measure.screening = screened.screening;
       break;
     case 'outvoted':
-      forgetDoubtful(trace);
-      judge(trace, screened.rival, round);
-      judge(trace, fix, round);
+      forgetSince(trace, screened.since);
+      screened.rivals.forEach(rival => judge(trace, rival, round));
       break;
     case 'plausible':
       confirmDoubtful(trace, round);
@@ -107,11 +115,12 @@ const judgeAll = (
 ) => {
   const trace: Trace = {measure: {...from}, points: [], plausible: []};
   for (const fix of inTimeOrder(fixes.filter(each => !faultOf(each)))) {
-    if (trace.measure.progress.stoppedBy && !trace.measure.beforeDoubt) {
+    const {progress, screening} = trace.measure;
+    if (progress.stoppedBy && !isDoubtful(screening)) {
       break;
     }
-    judge(trace, fix, round);
     trace.measure.judgedUntil = fix.t;
+    judge(trace, fix, round);
   }
   return trace;
 };

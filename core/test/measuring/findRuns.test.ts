@@ -62,6 +62,44 @@ test('a rest parts two runs', () => {
   expect(findRuns(fixes).map(run => run.brokeAt)).toEqual([at(60), at(200)]);
 });
 
+test('each run of an interval training is found', () => {
+  const interval = [
+    [20, 0],
+    [4, 10],
+    [55, 10],
+    [8, 0],
+  ];
+  expect(findRuns(driving(Array(6).fill(interval).flat()))).toHaveLength(6);
+});
+
+test.each([2, 10])(
+  'laps of a ring of 500 m at %d s reports are a run',
+  stepS => {
+    const fixes = Array.from({length: 300 / stepS}, (_, index) => {
+      const turned = (index * stepS * 10) / 80;
+      return fixAt(index * stepS, 80 * Math.sin(turned), {
+        eastM: 80 * Math.cos(turned),
+      });
+    });
+    expect(findRuns(fixes)).toHaveLength(1);
+  },
+);
+
+test('a run that turns round, or checks and goes on, is no traffic', () => {
+  const outAndBack = each => 500 - Math.abs(500 - breakingAt(20, 1000)(each));
+  const checked = driving([
+    [20, 0],
+    [4, 10],
+    [40, 10],
+    [8, 2],
+    [8, 10],
+    [40, 10],
+    [8, 0],
+  ]);
+  expect(findRuns(fixesOf(0, 200, 2, outAndBack))).toHaveLength(1);
+  expect(findRuns(checked)).toHaveLength(1);
+});
+
 test.each([
   ['no fixes', []],
   ['a dash of 480 m', fixesOf(0, 200, 2, breakingAt(50, 480))],
@@ -97,6 +135,35 @@ test.each([
       [90, 22],
     ]),
   ],
+  [
+    'a lorry from junction to junction',
+    driving(
+      Array(4)
+        .fill([
+          [15, 12],
+          [40, 12],
+          [10, 2],
+          [15, 12],
+          [30, 12],
+          [10, 2],
+          [15, 12],
+          [10, 0],
+          [25, 0],
+        ])
+        .flat(),
+    ),
+  ],
+  [
+    'a lorry round the blocks',
+    Array.from({length: 200}, (_, index) => {
+      const blocks = Math.floor(index / 40);
+      const step = index % 40;
+      return fixAt(index * 2, 300 * blocks + 15 * Math.min(step, 20), {
+        eastM: 300 * blocks + 15 * Math.max(step - 20, 0),
+      });
+    }),
+  ],
+  ['a lorry just under road speed', fixesOf(0, 300, 2, each => each * 14.5)],
 ])('%s is not offered', (_, fixes) => {
   expect(findRuns(fixes)).toEqual([]);
 });

@@ -5,7 +5,7 @@ import {fixAt, follow, roundOf} from './track.ts';
 
 const often = (arbitrary, weight) => ({arbitrary, weight});
 
-/** Standing, walking, running and turning, with gaps, wild fixes and clashing times. */
+/** Standing, walking, running and turning, with gaps, spells of wild fixes and clashing times. */
 const stride = fc.record({
   afterS: fc.oneof(
     often(fc.constantFrom(1, 2, 5, 10), 8),
@@ -16,15 +16,17 @@ const stride = fc.record({
     often(fc.constant(0), 7),
     often(fc.constantFrom(3, 30, 300, 5000), 3),
   ),
+  staysOff: fc.boolean(),
   speedMs: fc.constantFrom(undefined, 0, 10, 10),
 });
 
 const fixesFrom = (firstS, strides) => {
-  let [seconds, northM] = [firstS, 0];
-  return strides.map(({afterS, paceMs, ...rest}) => {
+  let [seconds, northM, eastM] = [firstS, 0, 0];
+  return strides.map(({afterS, paceMs, staysOff, speedMs, ...next}) => {
     seconds += afterS;
     northM += afterS * paceMs;
-    return fixAt(seconds, northM, rest);
+    eastM = staysOff ? eastM : next.eastM;
+    return fixAt(seconds, northM, {eastM, speedMs});
   });
 };
 

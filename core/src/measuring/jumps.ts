@@ -1,0 +1,113 @@
+import {
+  type Fix,
+  metresBetween,
+  pairsOf,
+  secondsBetween,
+  speedBetween,
+} from './fix.ts';
+import {GAP_MS, RUNNING_SPEED_MS, WAKING_MS} from './plausibility.ts';
+import {isWithin, type TimeSpan} from './round.ts';
+import type {Trace} from './trace.ts';
+import {movingTimeS, type TrailPoint} from './trail.ts';
+
+/** 54 km/h, which no camel holds. Races average 36 to 41. */
+export const ROAD_SPEED_MS = 15;
+/** Noise and a change of pace explain this much of a step. It is about a second of a race. */
+const SLACK_M = 10;
+
+type Stretch = [from: Fix, to: Fix];
+
+const spanOf = ([from, to]: Stretch): TimeSpan => ({from: from.t, to: to.t});
+
+/** The fixes that a receiver took as it woke, at first and after each gap, and the one after them. */
+const wakingsOf = (plausible: readonly Fix[]) => {
+  const wakings: [Fix, ...Fix[]][] = [];
+  let lastAt = -Infinity;
+  for (const fix of plausible) {
+    const open = wakings.at(-1);
+    if (!open || fix.t - lastAt > GAP_MS) {
+      wakings.push([fix]);
+    } else if (lastAt - open[0].t <= WAKING_MS) {
+      open.push(fix);
+    }
+    lastAt = fix.t;
+  }
+  return wakings;
+};
+
+const outrunsAnyCamel = (from: TrailPoint, to: TrailPoint) =>
+  (to.speedMs - ROAD_SPEED_MS) * movingTimeS(from, to) > SLACK_M;
+
+/** Out to a stray fix and back. A real corner is taken no faster than the steps around it. */
+const isDetour = (from: TrailPoint, to: TrailPoint, next: TrailPoint) => {
+  const paceMs = Math.max(from.speedMs, next.speedMs, RUNNING_SPEED_MS);
+  const leastM = to.distanceM - from.distanceM - SLACK_M;
+  return (
+    leastM > paceMs * secondsBetween(from.t, to.t) &&
+    leastM > metresBetween(from, to)
+  );
+};
+
+const leapsOf = (trail: readonly TrailPoint[]) => {
+  const leaps: Stretch[] = [];
+  trail.forEach((from, index) => {
+    const [via, to, next] = trail.slice(index + 1, index + 4);
+    if (via && outrunsAnyCamel(from, via)) {
+      leaps.push([from, via]);
+    }
+    if (to && next && isDetour(from, to, next)) {
+      leaps.push([from, to]);
+    }
+  });
+  return leaps;
+};
+
+/** A waking receiver's steps that do not fit the pace beside them, or the way that the camel then went. */
+const lurchesOf = (waking: readonly Fix[], origin: Fix) =>
+  waking.flatMap((fix, index): Stretch[] => {
+    const before = waking[index - 1];
+    const [to, next] = waking.slice(index + 1, index + 3);
+    if (!to || !next || to.t <= origin.t) {
+      return [];
+    }
+    const from = fix.t < origin.t ? origin : fix;
+    const paceMs = Math.max(
+      before ? speedBetween(before, fix) : 0,
+      speedBetween(to, next),
+    );
+    const mayTurn = before && speedBetween(fix, to) < RUNNING_SPEED_MS;
+    const headwayM = mayTurn
+      ? Infinity
+      : Math.max(0, metresBetween(from, next) - metresBetween(to, next));
+    const runM = Math.min(headwayM, paceMs * secondsBetween(from.t, to.t));
+    return metresBetween(from, to) > runM + SLACK_M ? [[from, to]] : [];
+  });
+
+/** Whether the receiver was on well before the first fix that measuring looked at. */
+const wasAwake = (log: readonly Fix[], first: Fix) => {
+  const to = first.t - WAKING_MS;
+  return log.some(({t}) => isWithin({from: to - GAP_MS, to}, t));
+};
+
+/** The steps of a trace of `log` that passed screening, but that no camel made. Only hindsight shows them. */
+export const jumpsIn = (
+  {points: trail, plausible}: Trace,
+  log: readonly Fix[],
+): TimeSpan[] => {
+  const [origin] = trail;
+  const [first] = plausible;
+  if (!origin || !first) {
+    return [];
+  }
+  const wakings = wakingsOf(plausible).slice(wasAwake(log, first) ? 1 : 0);
+  return [
+    ...leapsOf(trail),
+    ...wakings.flatMap(waking => lurchesOf(waking, origin)),
+  ].map(spanOf);
+};
+
+/** The step out of each doubtful fix, whose error may be too small to show as a jump. */
+export const doubtfulStepsIn = ({plausible}: Trace): TimeSpan[] =>
+  wakingsOf(plausible)
+    .flatMap(waking => pairsOf(waking.slice(0, 2)))
+    .map(spanOf);
