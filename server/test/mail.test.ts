@@ -6,11 +6,12 @@ import {createServer, readSettings} from '../src/index.ts';
 import {QueuedMailEntity} from '../src/mail/queued-mail.entity.ts';
 import {Sweeper} from '../src/platform/sweeper.ts';
 import {
+  outcomeOf,
   resetCodeIn,
   startMailServer,
   startTestServer,
+  tablesHolding,
 } from './support/index.ts';
-import {outcomeOf, tablesHolding} from './support/inspect.ts';
 
 const DAY_MS = 86_400_000;
 
@@ -122,7 +123,7 @@ describe('the outbox', () => {
     await queueBecomes([]);
   });
 
-  it('says that SMTP is not set, and keeps the mail for processes that have it', async () => {
+  it('says that SMTP is not set, and keeps the mail for processes that have it and are not stopping', async () => {
     const bare = await startTestServer();
     onTestFinished(bare.close);
     expect(bare.logs.join()).toContain('SMTP_URL is not set');
@@ -137,6 +138,10 @@ describe('the outbox', () => {
       PORT: '0',
       LOG_LEVEL: 'silent',
     });
+    const leaving = await createServer(settings, {clock: bare.clock});
+    await leaving.close();
+    expect(mail.unread.length).toBeLessThan(texts.length);
+
     await Promise.all(
       range(2).map(async () => {
         const app = await createServer(settings, {clock: bare.clock});

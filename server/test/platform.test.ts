@@ -16,6 +16,8 @@ describe('settings', () => {
   it.each([
     [{}, 'DATABASE_URL'],
     [{DATABASE_URL: 'mysql://localhost'}, 'DATABASE_URL'],
+    [{DATABASE_URL: 'postgres://me:a@b/c@localhost/midmar'}, 'percent-encoded'],
+    [{DATABASE_URL, SMTP_URL: 'smtp://me:a@b#c@localhost'}, 'percent-encoded'],
     [{DATABASE_URL, PORT: 'eighty'}, 'PORT'],
     [{DATABASE_URL, TRUSTED_PROXIES: 'nginx'}, 'TRUSTED_PROXIES'],
     [{DATABASE_URL, SMTP_URL: 'smtp://localhost'}, 'MAIL_FROM'],
@@ -37,6 +39,19 @@ describe('migrations', () => {
       .createSchemaBuilder()
       .log();
     expect(upQueries.map(({query}) => query).join(';\n')).toBe('');
+  });
+
+  it('of a newer version stop the start', async ({onTestFinished}) => {
+    const {database, databaseUrl} = server;
+    await database.query(
+      `INSERT INTO migrations (timestamp, name) VALUES (9999999999999, 'Next')`,
+    );
+    onTestFinished(() =>
+      database.query(`DELETE FROM migrations WHERE name = 'Next'`),
+    );
+    await expect(
+      openDatabase(readSettings({DATABASE_URL: databaseUrl})),
+    ).rejects.toThrow('newer version');
   });
 
   it('run once when several processes start together', async () => {

@@ -1,3 +1,4 @@
+import {differenceBy} from 'es-toolkit';
 import {DataSource, MigrationExecutor} from 'typeorm';
 import {unusableSetting, type Settings} from '../platform/settings.ts';
 import {ENTITIES} from './entities.ts';
@@ -12,10 +13,18 @@ const migrate = (database: DataSource) =>
     await manager.query(
       `SELECT pg_advisory_xact_lock(hashtext('midmar migrations'))`,
     );
-    await new MigrationExecutor(
-      database,
-      manager.queryRunner,
-    ).executePendingMigrations();
+    const executor = new MigrationExecutor(database, manager.queryRunner);
+    const [unknown] = differenceBy(
+      await executor.getExecutedMigrations(),
+      MIGRATIONS,
+      ({name}) => name,
+    );
+    if (unknown) {
+      throw new Error(
+        `DATABASE_URL: belongs to a newer version (it has the migration ${unknown.name})`,
+      );
+    }
+    await executor.executePendingMigrations();
   });
 
 const connect = async (settings: Settings) =>

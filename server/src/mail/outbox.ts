@@ -9,7 +9,6 @@ import {QueuedMailEntity, type MailKind} from './queued-mail.entity.ts';
 import {smtpOf} from './smtp.ts';
 
 const SWEEP_EVERY_MS = 1000;
-const MAILS_PER_SWEEP = 20;
 /** How long a process has to send a mail before it is taken to have died. */
 const CLAIM_MS = 5 * 60_000;
 const FIRST_RETRY_MS = 5000;
@@ -34,7 +33,9 @@ export class Outbox {
   ) {
     const smtp = smtpOf(settings);
     if (smtp) {
-      sweeper.every(SWEEP_EVERY_MS, 'send mail', () => this.sendDue(smtp));
+      sweeper.every(SWEEP_EVERY_MS, 'send mail', stopping =>
+        this.sendDue(smtp, stopping),
+      );
     } else {
       this.logger.warn(
         'SMTP_URL is not set, so reset codes and support mail stay queued',
@@ -60,8 +61,11 @@ export class Outbox {
     );
   }
 
-  private async sendDue(smtp: Transporter): Promise<void> {
-    for (let count = 0; count < MAILS_PER_SWEEP; count++) {
+  private async sendDue(
+    smtp: Transporter,
+    stopping: AbortSignal,
+  ): Promise<void> {
+    while (!stopping.aborted) {
       const mail = await this.claimNext();
       if (!mail || !(await this.send(smtp, mail))) {
         return;

@@ -1,10 +1,17 @@
 import * as z from 'zod';
 
+/** A bare / ? or # in a password would make its first part the host, which errors quote. */
+const encodedPassword = z.refine<string>(
+  url => !/\/\/.*[/?#].*@/.test(url),
+  'must have its password percent-encoded',
+);
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z
       .string('is required, such as postgres://user:password@host:5432/midmar')
-      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .check(encodedPassword),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(4).max(200).default(10),
     HOST: z
       .union(
@@ -30,6 +37,7 @@ const environmentSchema = z
       .default('info'),
     SMTP_URL: z
       .url({protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://'})
+      .check(encodedPassword)
       .optional(),
     MAIL_FROM: z.email().optional(),
     SUPPORT_EMAIL: z.email().optional(),

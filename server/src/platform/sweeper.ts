@@ -10,7 +10,8 @@ import {noop} from 'es-toolkit';
 interface Sweep {
   name: string;
   pauseMs: number;
-  run: () => Promise<unknown>;
+  /** Shutdown waits for it, so a long one should stop early. */
+  run: (stopping: AbortSignal) => Promise<unknown>;
 }
 
 /** Runs recurring work. Every process runs every sweep, so each claims its rows with SKIP LOCKED. */
@@ -29,7 +30,7 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
   /** Runs each sweep once, without waiting for its turn. */
   async sweepNow(): Promise<void> {
     for (const sweep of this.sweeps) {
-      await sweep.run();
+      await sweep.run(this.stopping.signal);
     }
   }
 
@@ -45,7 +46,7 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
   private async repeat({name, pauseMs, run}: Sweep): Promise<void> {
     const {signal} = this.stopping;
     while (!signal.aborted) {
-      await run().catch((err: unknown) =>
+      await run(signal).catch((err: unknown) =>
         this.logger.error({msg: 'Sweep failed', sweep: name, err}),
       );
       await sleep(pauseMs, undefined, {signal}).catch(noop);
