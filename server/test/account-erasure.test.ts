@@ -7,10 +7,11 @@ import {
   gallop,
   liveRound,
   openSocket,
+  outcomeOf,
   startTestServer,
+  tablesHolding,
   TEST_PASSWORD,
 } from './support/index.ts';
-import {outcomeOf, tablesHolding} from './support/inspect.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

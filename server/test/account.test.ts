@@ -1,7 +1,6 @@
 import {afterAll, describe, expect, it} from 'vitest';
 import {ACCOUNT_LIMITS} from '../src/auth/limits.ts';
-import {startTestServer, TEST_PASSWORD} from './support/index.ts';
-import {outcomeOf} from './support/inspect.ts';
+import {outcomeOf, startTestServer, TEST_PASSWORD} from './support/index.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -7,9 +7,10 @@ import {
   fitStable,
   gallop,
   liveRound,
+  outcomeOf,
   startTestServer,
+  tablesHolding,
 } from './support/index.ts';
-import {outcomeOf, tablesHolding} from './support/inspect.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -47,10 +48,11 @@ describe('the stable', () => {
     expect(await api.camels.list()).toEqual([data]);
   });
 
-  it('is listed by name, as a person would sort it', async () => {
+  it('is listed oldest first', async () => {
     const {api} = await server.signUp();
-    const names = ['amal', 'Barq 2', 'Barq 10', 'أصايل', 'صبحة'];
-    for (const name of names.toReversed()) {
+    const names = ['صبحة', 'Barq', 'أصايل', 'Amal', 'Wadha'];
+    for (const name of names) {
+      server.clock.advance(1);
       await api.camels.create({name, sex: 'female'});
     }
     expect((await api.camels.list()).map(({name}) => name)).toEqual(names);
@@ -62,7 +64,8 @@ describe('the stable', () => {
     await api.notes.create({camelId: camel.id, rating: 4});
     await server.database.query(
       `INSERT INTO camels (id, "ownerId", name, sex, "createdAt", "updatedAt")
-       SELECT gen_random_uuid(), $1, 'Camel ' || n, 'male', $2, $2 FROM generate_series(2, 2000) n`,
+       SELECT gen_random_uuid(), $1, 'Camel ' || n, 'male', $2::timestamptz + n * interval '1 ms', $2
+       FROM generate_series(2, 2000) n`,
       [user.id, server.clock.date()],
     );
     const camels = await api.camels.list();

@@ -1,6 +1,5 @@
 import {afterAll, expect, it} from 'vitest';
-import {startTestServer} from './support/index.ts';
-import {outcomeOf} from './support/inspect.ts';
+import {outcomeOf, startTestServer} from './support/index.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {EDITED_AT_HEADER} from '@midmar/core';
 import {afterAll, describe, expect, it} from 'vitest';
-import {startTestServer} from './support/index.ts';
-import {outcomeOf} from './support/inspect.ts';
+import {outcomeOf, startTestServer} from './support/index.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -3,12 +3,13 @@ import {countBy, range} from 'es-toolkit';
 import {afterAll, expect, it} from 'vitest';
 import {ACCOUNT_LIMITS} from '../src/auth/limits.ts';
 import {
+  outcomeOf,
   resetCodeIn,
   startMailServer,
   startTestServer,
+  tablesHolding,
   TEST_PASSWORD,
 } from './support/index.ts';
-import {outcomeOf, tablesHolding} from './support/inspect.ts';
 
 const mail = await startMailServer();
 const server = await startTestServer(mail.environment);

@@ -4,8 +4,7 @@ import {Readable} from 'node:stream';
 import {MAX_PHOTO_BYTES} from '@midmar/core';
 import sharp from 'sharp';
 import {afterAll, describe, expect, it} from 'vitest';
-import {startTestServer} from './support/index.ts';
-import {outcomeOf} from './support/inspect.ts';
+import {outcomeOf, startTestServer} from './support/index.ts';
 import {plainImage} from './support/images.ts';
 
 const server = await startTestServer();

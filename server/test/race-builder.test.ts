@@ -6,9 +6,9 @@ import {
   draftRound,
   fitStable,
   liveRound,
+  outcomeOf,
   startTestServer,
 } from './support/index.ts';
-import {outcomeOf} from './support/inspect.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -3,8 +3,12 @@ import {countBy, range} from 'es-toolkit';
 import {afterAll, describe, expect, it} from 'vitest';
 import {ACCOUNT_LIMITS} from '../src/auth/limits.ts';
 import {Throttle} from '../src/platform/throttle.ts';
-import {startTestServer, TEST_PASSWORD} from './support/index.ts';
-import {outcomeOf, tablesHolding} from './support/inspect.ts';
+import {
+  outcomeOf,
+  startTestServer,
+  tablesHolding,
+  TEST_PASSWORD,
+} from './support/index.ts';
 
 const server = await startTestServer();
 afterAll(server.close);

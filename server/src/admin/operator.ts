@@ -44,7 +44,7 @@ const operatorOf = (database: DataSource, clock: Clock) => ({
     });
     if (device) {
       await writeAsOwner(database, device.ownerId, manager =>
-        releaseDevice(manager, device, clock.now()),
+        releaseDevice(manager, device.ownerId, device.id, clock.now()),
       );
     }
     return device !== null;

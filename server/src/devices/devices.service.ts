@@ -9,20 +9,14 @@ import {
   type PhoneTracker,
 } from '@midmar/core';
 import {DataSource, type EntityManager} from 'typeorm';
-import {CamelEntity} from '../camels/camel.entity.ts';
+import {findStabledCamel} from '../camels/edit-camel.ts';
 import {changeSettings} from '../commands/issue-command.ts';
 import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {Clock} from '../platform/clock.ts';
 import {Throttle, type RateLimit} from '../platform/throttle.ts';
 import {Turns} from '../platform/turns.ts';
 import {applyEdit} from '../records/apply-edit.ts';
-import {compareNames} from '../records/name-order.ts';
-import {
-  findOwned,
-  findRepeat,
-  isBuried,
-  writeAsOwner,
-} from '../records/ownership.ts';
+import {findOwned, findRepeat, writeAsOwner} from '../records/ownership.ts';
 import {claimUnit} from './claim.ts';
 import {DeviceEntity} from './device.entity.ts';
 import {toDevice} from './device.mapper.ts';
@@ -44,14 +38,11 @@ export class DevicesService {
   ) {}
 
   async list(ownerId: string): Promise<Device[]> {
-    const devices = await this.database.manager.findBy(DeviceEntity, {ownerId});
-    return devices
-      .sort(
-        (a, b) =>
-          compareNames(a.displayName, b.displayName) ||
-          compareNames(a.serial, b.serial),
-      )
-      .map(device => this.present(device));
+    const devices = await this.database.manager.find(DeviceEntity, {
+      where: {ownerId},
+      order: {createdAt: 'ASC', id: 'ASC'},
+    });
+    return devices.map(device => this.present(device));
   }
 
   async get(ownerId: string, id: string): Promise<Device> {
@@ -107,11 +98,8 @@ export class DevicesService {
       const pair = {deviceId: id, camelId: camelId ?? null};
       await lockPair(manager, ownerId, pair);
       const device = await findOwned(manager, DeviceEntity, ownerId, id);
-      if (
-        camelId &&
-        (await findOwned(manager, CamelEntity, ownerId, camelId)).deleted
-      ) {
-        throw new Refusal('not_found');
+      if (camelId) {
+        await findStabledCamel(manager, ownerId, camelId);
       }
       await applyEdit(manager, device, {displayName}, time);
       if (settings) {
@@ -126,12 +114,9 @@ export class DevicesService {
 
   async remove(ownerId: string, id: string): Promise<void> {
     await this.deadlines.settle(ownerId);
-    await writeAsOwner(this.database, ownerId, async manager => {
-      if (!(await isBuried(manager, ownerId, id))) {
-        const device = await findOwned(manager, DeviceEntity, ownerId, id);
-        await releaseDevice(manager, device, this.clock.now());
-      }
-    });
+    await writeAsOwner(this.database, ownerId, manager =>
+      releaseDevice(manager, ownerId, id, this.clock.now()),
+    );
   }
 
   private async withNewSecret(

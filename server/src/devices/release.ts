@@ -1,6 +1,6 @@
 import {In, type EntityManager} from 'typeorm';
 import {markUnscanned} from '../fix-log/mark-unscanned.ts';
-import {bury} from '../records/ownership.ts';
+import {bury, findUnlessBuried} from '../records/ownership.ts';
 import {DeviceEntity} from './device.entity.ts';
 import {applySwap} from './fitting.ts';
 import {HardwareEntity} from './hardware.entity.ts';
@@ -16,18 +16,23 @@ const dropClaims = async (manager: EntityManager, devices: DeviceEntity[]) => {
 /** Refused in a live round. Its history stays with the owner, whose lock this needs. */
 export const releaseDevice = async (
   manager: EntityManager,
-  device: DeviceEntity,
+  ownerId: string,
+  id: string,
   now: number,
 ): Promise<void> => {
+  const device = await findUnlessBuried(manager, DeviceEntity, ownerId, id);
+  if (!device) {
+    return;
+  }
   await applySwap(
     manager,
-    device.ownerId,
-    {deviceId: device.id, camelId: null},
+    ownerId,
+    {deviceId: id, camelId: null},
     {at: now, onArrival: true},
   );
-  await markUnscanned(manager, {deviceIds: [device.id]});
+  await markUnscanned(manager, {deviceIds: [id]});
   await dropClaims(manager, [device]);
-  await bury(manager, device.ownerId, [device.id]);
+  await bury(manager, ownerId, [id]);
 };
 
 /** For an account that is being erased. */

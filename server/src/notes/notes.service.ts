@@ -16,7 +16,7 @@ import {
   bury,
   findOwned,
   findRepeat,
-  isBuried,
+  findUnlessBuried,
   writeAsOwner,
 } from '../records/ownership.ts';
 import {NoteEntity} from './note.entity.ts';
@@ -28,9 +28,7 @@ const linkTo = async (
   ownerId: string,
   raceId: string,
 ): Promise<string | null> =>
-  (await isBuried(manager, ownerId, raceId))
-    ? null
-    : (await findOwned(manager, RaceEntity, ownerId, raceId)).id;
+  (await findUnlessBuried(manager, RaceEntity, ownerId, raceId))?.id ?? null;
 
 @Injectable()
 export class NotesService {
@@ -101,8 +99,7 @@ export class NotesService {
 
   remove(ownerId: string, id: string): Promise<void> {
     return writeAsOwner(this.database, ownerId, async manager => {
-      if (!(await isBuried(manager, ownerId, id))) {
-        await findOwned(manager, NoteEntity, ownerId, id);
+      if (await findUnlessBuried(manager, NoteEntity, ownerId, id)) {
         await bury(manager, ownerId, [id]);
         await manager.delete(NoteEntity, id);
       }

@@ -11,7 +11,12 @@ import {groupBy} from 'es-toolkit';
 import {Any, DataSource, type EntityManager} from 'typeorm';
 import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {applyEdit} from '../records/apply-edit.ts';
-import {bury, findOwned, isBuried, writeAsOwner} from '../records/ownership.ts';
+import {
+  bury,
+  findOwned,
+  findUnlessBuried,
+  writeAsOwner,
+} from '../records/ownership.ts';
 import {RoundEntity} from '../rounds/round.entity.ts';
 import {createRace} from './create-race.ts';
 import {RaceEntity} from './race.entity.ts';
@@ -91,10 +96,10 @@ export class RacesService {
   /** The foreign keys take its rounds with it, and unlink its notes. */
   remove(ownerId: string, id: string): Promise<void> {
     return writeAsOwner(this.database, ownerId, async manager => {
-      if (await isBuried(manager, ownerId, id)) {
+      const race = await findUnlessBuried(manager, RaceEntity, ownerId, id);
+      if (!race) {
         return;
       }
-      const race = await findOwned(manager, RaceEntity, ownerId, id);
       const rounds = await roundsOf(manager, [race]);
       if (rounds.some(round => round.status !== 'draft')) {
         throw new Refusal('race_has_results');

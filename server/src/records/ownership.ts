@@ -88,11 +88,16 @@ export const findRepeat = async <T extends Owned>(
   return record;
 };
 
-export const isBuried = (
+/** As `findOwned`, but null for a record that the owner has deleted. */
+export const findUnlessBuried = async <T extends Owned>(
   manager: EntityManager,
+  entity: EntityTarget<T>,
   ownerId: string,
   id: string,
-): Promise<boolean> => manager.existsBy(TombstoneEntity, {ownerId, id});
+): Promise<T | null> =>
+  (await manager.existsBy(TombstoneEntity, {ownerId, id}))
+    ? null
+    : findOwned(manager, entity, ownerId, id);
 
 /** Call it with the ids of the records being deleted. */
 export const bury = async (

@@ -13,7 +13,12 @@ import {Any, DataSource} from 'typeorm';
 import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {RaceEntity} from '../races/race.entity.ts';
 import {applyEdit} from '../records/apply-edit.ts';
-import {bury, findOwned, isBuried, writeAsOwner} from '../records/ownership.ts';
+import {
+  bury,
+  findOwned,
+  findUnlessBuried,
+  writeAsOwner,
+} from '../records/ownership.ts';
 import {createRound} from './create-round.ts';
 import {lineUp} from './line-up.ts';
 import {RoundEntity} from './round.entity.ts';
@@ -112,10 +117,10 @@ export class RoundsService {
 
   remove(ownerId: string, id: string): Promise<void> {
     return writeAsOwner(this.database, ownerId, async manager => {
-      if (await isBuried(manager, ownerId, id)) {
+      const round = await findUnlessBuried(manager, RoundEntity, ownerId, id);
+      if (!round) {
         return;
       }
-      const round = await findOwned(manager, RoundEntity, ownerId, id);
       if (round.status !== 'draft') {
         throw new Refusal('round_not_draft');
       }
