@@ -1,4 +1,4 @@
-import {MIN_PASSWORD_LENGTH, passwordChangeSchema} from '@midmar/core';
+import {passwordChangeSchema} from '@midmar/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,10 +10,8 @@ import Notice from '../components/shared/Notice';
 import Screen from '../components/shared/Screen';
 import ScrollBody from '../components/shared/ScrollBody';
 import SubmitButton from '../components/shared/SubmitButton';
-import {
-  newPasswordInput,
-  passwordInput,
-} from '../components/signIn/credentialInputs';
+import {passwordInput} from '../components/signIn/credentialInputs';
+import NewPasswordField from '../components/signIn/NewPasswordField';
 import type {ScreenProps} from '../navigation/routes';
 import {changePassword} from '../redux/actions/session';
 import {useAppDispatch} from '../redux/hooks';
@@ -30,6 +28,7 @@ const ChangePasswordScreen = ({navigation}: ScreenProps<'ChangePassword'>) => {
       await dispatch(changePassword(change));
       setChanged(true);
     },
+    {wrong_password: 'currentPassword'},
   );
 
   return (
@@ -54,13 +53,11 @@ const ChangePasswordScreen = ({navigation}: ScreenProps<'ChangePassword'>) => {
               {...nextKeyTo(form, 'newPassword')}
               {...passwordInput}
             />
-            <FormField
+            <NewPasswordField
               control={form.control}
               name="newPassword"
               label={t('account.newPassword')}
-              hint={t('account.passwordHint', {limit: MIN_PASSWORD_LENGTH})}
               onSubmitEditing={submit.run}
-              {...newPasswordInput}
             />
             <Notice text={t('account.changePassword.effect')} />
             <SubmitButton

@@ -1,4 +1,4 @@
-import {accountErasureSchema, type AccountErasure} from '@midmar/core';
+import {accountErasureSchema} from '@midmar/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../components/shared/Card';
@@ -18,12 +18,14 @@ const DeleteAccountScreen = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const email = useAppSelector(state => selectUser(state)?.email);
-  const [erasure, setErasure] = useState<AccountErasure | null>(null);
+  const [asking, setAsking] = useState(false);
   const {form, submit} = useSchemaForm(
     accountErasureSchema,
     {password: ''},
-    typed => setErasure(typed),
+    erasure => dispatch(eraseAccount(erasure)),
+    {wrong_password: 'password'},
   );
+  const onAsk = () => void form.handleSubmit(() => setAsking(true))();
 
   return (
     <Screen title={t('account.erase.title')} subtitle={email}>
@@ -34,24 +36,24 @@ const DeleteAccountScreen = () => {
             control={form.control}
             name="password"
             label={t('account.password')}
-            onSubmitEditing={submit.run}
+            onSubmitEditing={onAsk}
             {...passwordInput}
           />
           <SubmitButton
             kind="danger"
             title={t('account.erase.title')}
-            action={submit}
+            action={{...submit, run: onAsk}}
           />
         </Card>
       </ScrollBody>
-      {erasure && (
+      {asking && (
         <ConfirmSheet
           danger
           title={t('account.erase.confirmTitle')}
           body={t('account.erase.confirmBody', {email})}
           confirmTitle={t('account.erase.confirm')}
-          onConfirm={() => dispatch(eraseAccount(erasure))}
-          onClose={() => setErasure(null)}
+          onConfirm={submit.run}
+          onClose={() => setAsking(false)}
         />
       )}
     </Screen>

@@ -1,14 +1,12 @@
-import {MIN_PASSWORD_LENGTH, registrationSchema} from '@midmar/core';
+import {registrationSchema} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import Card from '../components/shared/Card';
 import FormField from '../components/shared/FormField';
 import Screen from '../components/shared/Screen';
 import ScrollBody from '../components/shared/ScrollBody';
 import SubmitButton from '../components/shared/SubmitButton';
-import {
-  emailInput,
-  newPasswordInput,
-} from '../components/signIn/credentialInputs';
+import {emailInput} from '../components/signIn/credentialInputs';
+import NewPasswordField from '../components/signIn/NewPasswordField';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
 import {register} from '../redux/actions/session';
@@ -23,6 +21,7 @@ const RegisterScreen = ({route}: ScreenProps<'Register'>) => {
     registrationSchema,
     {displayName: '', email: route.params.email, password: '', language},
     registration => dispatch(register(registration)),
+    {email_taken: 'email'},
   );
 
   return (
@@ -45,13 +44,11 @@ const RegisterScreen = ({route}: ScreenProps<'Register'>) => {
             {...nextKeyTo(form, 'password')}
             {...emailInput}
           />
-          <FormField
+          <NewPasswordField
             control={form.control}
             name="password"
             label={t('account.password')}
-            hint={t('account.passwordHint', {limit: MIN_PASSWORD_LENGTH})}
             onSubmitEditing={submit.run}
-            {...newPasswordInput}
           />
           <SubmitButton title={t('account.register.title')} action={submit} />
         </Card>

@@ -10,7 +10,12 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ZodType} from 'zod';
+import {failureOf, type FailureCode} from '../models/failure';
 import {useAction} from './useAction';
+import {useKeptDraft} from './useKeptDraft';
+
+/** The type of a field's error whose message is the code of the server's refusal. */
+const REFUSED = 'refused';
 
 /** A problem as the form holds it: untranslated, so that it follows a change of language. */
 const fieldErrorOf = ({problem, limit}: FieldProblem): FieldError => ({
@@ -23,6 +28,9 @@ export const useProblemText = (
   error?: Partial<Pick<FieldError, 'type' | 'message'>>,
 ): string | undefined => {
   const {t} = useTranslation();
+  if (error?.type === REFUSED) {
+    return t(`failures.${error.message as FailureCode}`);
+  }
   return (
     error &&
     t(`problems.${fieldProblemSchema.shape.problem.parse(error.type)}`, {
@@ -37,6 +45,8 @@ export const useSchemaForm = <Typed extends FieldValues, Clean>(
   schema: ZodType<Clean, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
   onValid: (values: Clean) => unknown,
+  /** The refusals that are about one field, and show beside it. */
+  fieldOf: Partial<Record<FailureCode, FieldPath<NoInfer<Typed>>>> = {},
 ) => {
   const form = useForm<Typed, unknown, Clean>({
     defaultValues,
@@ -55,7 +65,17 @@ export const useSchemaForm = <Typed extends FieldValues, Clean>(
       };
     },
   });
-  const submit = useAction(() => form.handleSubmit(onValid)());
+  useKeptDraft(form);
+
+  const onFailure = (error: unknown) => {
+    const {code} = failureOf(error);
+    const name = fieldOf[code];
+    if (!name) {
+      throw error;
+    }
+    form.setError(name, {type: REFUSED, message: code}, {shouldFocus: true});
+  };
+  const submit = useAction(() => form.handleSubmit(onValid)().catch(onFailure));
   return {form, submit};
 };
 

@@ -3,6 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Star from 'lucide-react-native/icons/star';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useFormat} from '../../context/FormatContext';
 import {useCamelNotes} from '../../redux/hooks';
 import EmptyState from '../shared/EmptyState';
 import Icon from '../shared/Icon';
@@ -18,6 +19,7 @@ interface NoteListProps {
 
 const NoteList = ({camel: {id, averageRating, noteCount}}: NoteListProps) => {
   const {t} = useTranslation();
+  const format = useFormat();
   const {
     data: notes,
     loading,
@@ -35,7 +37,7 @@ const NoteList = ({camel: {id, averageRating, noteCount}}: NoteListProps) => {
         averageRating === null ? null : (
           <Row accessible wrap gap="md">
             <Icon icon={Star} color="gold" size={32} filled />
-            <Txt variant="display">{averageRating.toFixed(1)}</Txt>
+            <Txt variant="display">{format.tenths(averageRating)}</Txt>
             <View>
               <Txt weight="semiBold">{t('camels.detail.averageRating')}</Txt>
               <Txt variant="detail" color="muted">

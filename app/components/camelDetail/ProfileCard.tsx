@@ -29,7 +29,7 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
       t('camels.detail.born', {year: camel.birthYear}),
     camel.breed,
   );
-  const {registrationNo, microchipNo, ownerLabel} = camel;
+  const {registrationNo, microchipNo, ownerLabel, averageRating} = camel;
   const identity = [
     registrationNo &&
       t('camels.detail.registrationNo', {value: format.code(registrationNo)}),
@@ -63,7 +63,7 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
         figures={[
           {
             label: t('camels.detail.averageRating'),
-            value: camel.averageRating?.toFixed(1),
+            value: averageRating ? format.tenths(averageRating) : null,
           },
           {
             label: t('camels.detail.topSpeed'),

@@ -13,7 +13,8 @@ import type {NoteFieldProps} from './useNoteEditor';
 const NoteTextField = ({control}: NoteFieldProps) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {length} = useWatch({control, name: 'text'}) ?? '';
+  // In code points, as the limit is.
+  const {length} = [...(useWatch({control, name: 'text'}) ?? '')];
   return (
     <Card style={styles.card}>
       <FormField

@@ -7,10 +7,10 @@ import {
 import {useProblemText} from '../../utils/useSchemaForm';
 import TextField, {type TextFieldProps} from './TextField';
 
-interface FormFieldProps<
-  Typed extends FieldValues,
-  Clean,
-> extends TextFieldProps {
+export interface FormFieldProps<Typed extends FieldValues, Clean> extends Omit<
+  TextFieldProps,
+  'error'
+> {
   control: Control<Typed, unknown, Clean>;
   name: FieldPath<Typed>;
 }
@@ -19,7 +19,6 @@ interface FormFieldProps<
 const FormField = <Typed extends FieldValues, Clean>({
   control,
   name,
-  error,
   ...input
 }: FormFieldProps<Typed, Clean>) => {
   const {
@@ -33,7 +32,7 @@ const FormField = <Typed extends FieldValues, Clean>({
     <TextField
       ref={ref}
       value={String(held ?? '')}
-      error={problem ?? error}
+      error={problem}
       onChangeText={onChange}
       onBlur={onBlur}
       {...input}

@@ -1,8 +1,4 @@
-import {
-  MIN_PASSWORD_LENGTH,
-  passwordResetSchema,
-  RESET_CODE_LIFE_MIN,
-} from '@midmar/core';
+import {passwordResetSchema, RESET_CODE_LIFE_MIN} from '@midmar/core';
 import Mail from 'lucide-react-native/icons/mail';
 import {useTranslation} from 'react-i18next';
 import {resetPassword} from '../../redux/actions/session';
@@ -13,7 +9,7 @@ import Card from '../shared/Card';
 import FormField from '../shared/FormField';
 import Notice from '../shared/Notice';
 import SubmitButton from '../shared/SubmitButton';
-import {newPasswordInput} from './credentialInputs';
+import NewPasswordField from './NewPasswordField';
 
 interface ResetCodeFormProps {
   email: string;
@@ -27,6 +23,7 @@ const ResetCodeForm = ({email, onAskAgain}: ResetCodeFormProps) => {
     passwordResetSchema,
     {email, code: '', password: ''},
     reset => dispatch(resetPassword(reset)),
+    {wrong_reset_code: 'code'},
   );
 
   return (
@@ -45,13 +42,11 @@ const ResetCodeForm = ({email, onAskAgain}: ResetCodeFormProps) => {
         leftToRight
         {...nextKeyTo(form, 'password')}
       />
-      <FormField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('account.newPassword')}
-        hint={t('account.passwordHint', {limit: MIN_PASSWORD_LENGTH})}
         onSubmitEditing={submit.run}
-        {...newPasswordInput}
       />
       <SubmitButton title={t('account.reset.action')} action={submit} />
       <Button

@@ -20,8 +20,3 @@ export const passwordInput = {
   secureTextEntry: true,
   autoComplete: 'current-password',
 } satisfies Partial<TextFieldProps>;
-
-export const newPasswordInput = {
-  ...passwordInput,
-  autoComplete: 'new-password',
-} satisfies Partial<TextFieldProps>;

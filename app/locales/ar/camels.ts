@@ -47,7 +47,6 @@ export default {
     averageRating: 'متوسط التقييم',
     topSpeed: 'أعلى سرعة',
     lastRun: 'آخر ركضة',
-    device: 'الجهاز',
     changeDevice: 'تغيير الجهاز',
     fitDevice: 'تركيب جهاز',
     show: 'عرض',

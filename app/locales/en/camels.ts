@@ -44,7 +44,6 @@ export default {
     averageRating: 'Average rating',
     topSpeed: 'Top speed',
     lastRun: 'Last run',
-    device: 'Device',
     changeDevice: 'Change device',
     fitDevice: 'Fit a device',
     show: 'Show',
