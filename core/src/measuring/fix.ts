@@ -45,6 +45,18 @@ export const secondsBetween = (from: number, to: number): number =>
 export const speedBetween = (from: Fix, to: Fix): number =>
   metresBetween(from, to) / secondsBetween(from.t, to.t);
 
+/** The way to a fix from the one before. Measured once, since haversines are most of measuring's cost. */
+export interface Stride {
+  from: Fix;
+  lengthM: number;
+  speedMs: number;
+}
+
+export const strideOf = (from: Fix, to: Fix): Stride => {
+  const lengthM = metresBetween(from, to);
+  return {from, lengthM, speedMs: lengthM / secondsBetween(from.t, to.t)};
+};
+
 export const between = (from: number, to: number, share: number): number =>
   from + (to - from) * share;
 

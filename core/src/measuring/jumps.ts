@@ -51,7 +51,9 @@ const isDetour = (from: TrailPoint, to: TrailPoint, next: TrailPoint) => {
 const leapsOf = (trail: readonly TrailPoint[]) => {
   const leaps: Stretch[] = [];
   trail.forEach((from, index) => {
-    const [via, to, next] = trail.slice(index + 1, index + 4);
+    const via = trail[index + 1];
+    const to = trail[index + 2];
+    const next = trail[index + 3];
     if (via && outrunsAnyCamel(from, via)) {
       leaps.push([from, via]);
     }

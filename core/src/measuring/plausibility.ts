@@ -1,4 +1,4 @@
-import {type Fix, pairsOf, speedBetween} from './fix.ts';
+import {type Fix, pairsOf, speedBetween, type Stride, strideOf} from './fix.ts';
 
 export const MAX_SPEED_MS = 25;
 /** Well above a walk, and below the slowest training trot. */
@@ -20,7 +20,8 @@ export interface Screening {
 }
 
 type Screened =
-  | {verdict: 'plausible' | 'too_fast'; screening: Screening}
+  | {verdict: 'plausible'; screening: Screening; stride?: Stride}
+  | {verdict: 'too_fast'; screening: Screening}
   /** The receiver woke in the wrong place: forget its fixes since, and screen these again. */
   | {verdict: 'outvoted'; since: number; rivals: Fix[]};
 
@@ -58,7 +59,8 @@ export const screenFix = (screening: Screening | null, fix: Fix): Screened => {
     return {verdict: 'plausible', screening: {last: fix, wokeAt: fix.t}};
   }
   const {last, wokeAt} = screening;
-  const speedMs = speedBetween(last, fix);
+  const stride = strideOf(last, fix);
+  const {speedMs} = stride;
   const allies = alliesOf(screening, fix, speedMs);
   if (wokeAt !== undefined && allies[0]) {
     const outlasts = fix.t - allies[0].t > last.t - wokeAt;
@@ -70,6 +72,7 @@ export const screenFix = (screening: Screening | null, fix: Fix): Screened => {
     return {
       verdict: 'plausible',
       screening: plausibleAfter(screening, fix, speedMs),
+      stride,
     };
   }
   const isDense = allies.some(({t}) => fix.t - t < RIVAL_SPACING_MS);

@@ -5,6 +5,8 @@ import {
   metresBetween,
   secondsBetween,
   speedBetween,
+  type Stride,
+  strideOf,
 } from './fix.ts';
 import {
   type Footing,
@@ -69,19 +71,21 @@ const cutShort = (
 
 const step = (
   progress: Progress & Footing,
-  previous: Fix,
+  stride: Stride,
   fix: Fix,
   round: MeasuredRound,
 ): Move => {
   const {counted} = progress;
-  const movedM = metresBetween(counted, fix);
+  const previous = stride.from;
+  const movedM = isSamePlace(previous, counted)
+    ? stride.lengthM
+    : metresBetween(counted, fix);
   const isDense =
     fix.t - previous.t < DENSE_FIXES_MS && fix.t - counted.t < SLOWEST_STEP_MS;
   const from = isDense ? counted : previous;
-  // At a gallop every fix is counted, and one haversine serves for both.
-  const stepSpeedMs = isSamePlace(from, counted)
-    ? movedM / secondsBetween(from.t, fix.t)
-    : speedBetween(from, fix);
+  const stepSpeedMs = isDense
+    ? movedM / secondsBetween(counted.t, fix.t)
+    : stride.speedMs;
   const stands = !isDense && stepSpeedMs < MIN_SPEED_MS;
   const jitter = jitterOf(progress, fix, movedM, stands);
   if (jitter) {
@@ -138,7 +142,7 @@ const begin = (
   const begun = {...NO_PROGRESS, counted: origin};
   const {progress, points} =
     approach && fix.t > origin.t
-      ? step(begun, approach.fix, fix, round)
+      ? step(begun, strideOf(approach.fix, fix), fix, round)
       : {progress: begun, points: []};
   if (!approach || points.length === 0) {
     return {progress, points: [origin]};
@@ -156,11 +160,11 @@ const begin = (
 /** Begins the trail anew if its second step shows that the camel left before Start. */
 const beginAgain = (
   {approach, countedBefore}: Progress,
-  first: Fix,
+  stride: Stride,
   second: Fix,
   round: MeasuredRound,
 ): Move | null => {
-  const paceMs = speedBetween(first, second);
+  const {from: first, speedMs: paceMs} = stride;
   const origin = originOf(approach, first, round.startedAt, paceMs);
   if (
     second.t - first.t > GAP_MS ||
@@ -171,7 +175,7 @@ const beginAgain = (
   const begun = begin(approach, origin, first, round);
   const move = moveTo(
     {...begun.progress, approach: null},
-    first,
+    stride,
     second,
     round,
   );
@@ -181,21 +185,21 @@ const beginAgain = (
 const isUnderWay = (progress: Progress): progress is Progress & Footing =>
   progress.counted !== null;
 
-/** Takes a plausible fix. `previous` is the plausible fix before it. */
+/** Takes a plausible fix. `stride` leads to it from the plausible fix before. */
 export const moveTo = (
   progress: Progress,
-  previous: Fix | undefined,
+  stride: Stride | undefined,
   fix: Fix,
   round: MeasuredRound,
 ): Move => {
   if (fix.t < round.startedAt) {
-    const speedMs = previous ? speedBetween(previous, fix) : null;
+    const speedMs = stride?.speedMs ?? null;
     return {progress: {...NO_PROGRESS, approach: {fix, speedMs}}, points: []};
   }
-  if (previous && isUnderWay(progress)) {
+  if (stride && isUnderWay(progress)) {
     return (
-      (progress.approach && beginAgain(progress, previous, fix, round)) ??
-      step(progress, previous, fix, round)
+      (progress.approach && beginAgain(progress, stride, fix, round)) ??
+      step(progress, stride, fix, round)
     );
   }
   const origin = originOf(progress.approach, fix, round.startedAt);

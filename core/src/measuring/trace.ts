@@ -1,19 +1,16 @@
-import {type Fix, inTimeOrder} from './fix.ts';
+import {type Fix, inTimeOrder, type Stride, strideOf} from './fix.ts';
 import {isDoubtful, screenFix, type Screening} from './plausibility.ts';
 import {type Move, moveTo, NO_PROGRESS, type Progress} from './progress.ts';
 import {faultOf} from './readFix.ts';
 import {isWithin, type MeasuredRound, measuredSpanOf} from './round.ts';
 import type {TrailPoint} from './trail.ts';
 
-interface Checkpoint {
+/** All that measuring remembers from one fix to the next. */
+export interface Measure {
   screening: Screening | null;
   progress: Progress;
-}
-
-/** All that measuring remembers from one fix to the next. */
-export interface Measure extends Checkpoint {
   /** How things stood before the last gap, while the fixes since can be outvoted. */
-  beforeGap?: Checkpoint;
+  beforeGap?: {screening: Screening; progress: Progress};
   /** The time of the newest fix that was judged. One from before it comes late. */
   judgedUntil: number | null;
   /** The time of the newest fix that took points back. */
@@ -54,8 +51,8 @@ const record = (trace: Trace, {progress, points}: Move) => {
 const confirmDoubtful = (trace: Trace, round: MeasuredRound) => {
   const {beforeGap, screening} = trace.measure;
   if (beforeGap && screening && isDoubtful(screening)) {
-    const previous = beforeGap.screening?.last;
-    const move = moveTo(beforeGap.progress, previous, screening.last, round);
+    const stride = strideOf(beforeGap.screening.last, screening.last);
+    const move = moveTo(beforeGap.progress, stride, screening.last, round);
     if (move.progress.stoppedBy === 'finish') {
       record(trace, move);
     }
@@ -72,14 +69,17 @@ const forgetSince = (trace: Trace, wokeAt: number) => {
   }
 };
 
-const accept = (trace: Trace, screening: Screening, round: MeasuredRound) => {
+const accept = (
+  trace: Trace,
+  {screening, stride}: {screening: Screening; stride?: Stride},
+  round: MeasuredRound,
+) => {
   const {measure} = trace;
   const {progress} = measure;
-  const previous = measure.screening?.last;
-  const move = moveTo(progress, previous, screening.last, round);
+  const move = moveTo(progress, stride, screening.last, round);
   const doubtful = isDoubtful(screening);
-  if (doubtful && previous) {
-    measure.beforeGap = {screening: {last: previous}, progress};
+  if (doubtful && stride) {
+    measure.beforeGap = {screening: {last: stride.from}, progress};
   } else if (measure.beforeGap && screening.wokeAt === undefined) {
     measure.beforeGap = undefined;
   }
@@ -103,7 +103,7 @@ const judge = (trace: Trace, fix: Fix, round: MeasuredRound) => {
     case 'plausible':
       confirmDoubtful(trace, round);
       if (!trace.measure.progress.stoppedBy) {
-        accept(trace, screened.screening, round);
+        accept(trace, screened, round);
       }
   }
 };
