@@ -2,7 +2,7 @@ import path from 'node:path';
 import {parse} from '@bacons/xcode/json';
 import plist from 'plist';
 import {findMissing, findMissingInScript} from './paths.ts';
-import {readText} from './tools.ts';
+import {captures, readText} from './tools.ts';
 
 interface ProjectObject {
   isa: string;
@@ -55,6 +55,23 @@ const findUntranslated = (project: string, keys: string[]) =>
       .map(key => `${file} lacks ${key}.`);
   });
 
+/** iOS ends an app that asks for a permission without a text. Notifications need none. */
+const findUnexplainedPermissions = (podfile: string, keys: string[]) =>
+  captures(podfile, /setup_permissions\(([^)]*)/g)
+    .flatMap(list => captures(list, /'(\w+)'/g))
+    .filter(name => name !== 'Notifications')
+    .map(name => `NS${name}UsageDescription`)
+    .filter(key => !keys.includes(key))
+    .map(key => `Info.plist lacks ${key}.`);
+
+/** React Native's template lacks this, so an upgrade can lose it. */
+const findUnraisedPods = (podfile: string) =>
+  podfile.includes("['IPHONEOS_DEPLOYMENT_TARGET'] =")
+    ? []
+    : [
+        "Xcode 27 needs the Podfile to raise the resource bundles' iOS version.",
+      ];
+
 export const checkIos = (project: string) => {
   const objects = parse(readText(project, 'Midmar.xcodeproj/project.pbxproj'))
     .objects as ProjectObjects;
@@ -62,11 +79,14 @@ export const checkIos = (project: string) => {
     UIAppFonts: string[];
   };
   plist.parse(readText(project, 'Midmar/PrivacyInfo.xcprivacy'));
+  const podfile = readText(project, 'Podfile');
   return [
     ...findMissingInScript(path.join(project, 'Podfile')),
     ...findMissing(project, filesOf(objects)),
     ...findUncopiedFonts(objects, info.UIAppFonts),
     ...findOtherVersions(objects, project),
     ...findUntranslated(project, Object.keys(info)),
+    ...findUnexplainedPermissions(podfile, Object.keys(info)),
+    ...findUnraisedPods(podfile),
   ];
 };

@@ -1,5 +1,5 @@
 import {execFile} from 'node:child_process';
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
@@ -8,6 +8,11 @@ export const APP = path.join(ROOT, 'app');
 
 export const readText = (...parts: string[]) =>
   readFileSync(path.join(...parts), 'utf8');
+
+export const filesUnder = (folder: string, pattern: RegExp) =>
+  readdirSync(folder, {recursive: true, encoding: 'utf8'})
+    .filter(file => pattern.test(file))
+    .map(file => path.join(folder, file));
 
 export const run = async (program: string, args: string[]) => {
   const {stdout} = await promisify(execFile)(program, args, {

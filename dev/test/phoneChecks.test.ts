@@ -28,10 +28,24 @@ const spoiled = (platform, file, from, to) => {
   return project;
 };
 
-test('a Gradle path that ignores hoisting is found', () => {
-  const project = spoiled('android', 'settings.gradle', '../../', '../');
-  expect(checkAndroid(project, [])).toEqual([
-    expect.stringContaining('gradle-plugin does not exist'),
+test.each([
+  ['settings.gradle', '../../', '../', 'gradle-plugin does not exist'],
+  [
+    'app/src/main/AndroidManifest.xml',
+    '/ic_launcher',
+    '/ic_gone',
+    '@mipmap/ic_gone does not exist',
+  ],
+  ['app/src/main/res/values/colors.xml', 'gold', 'sand', '@color/gold'],
+  [
+    'app/src/main/java/app/midmar/MainApplication.kt',
+    'react.ReactHost',
+    'react.bridge.CatalystInstanceImpl',
+    'CatalystInstanceImpl, which React Native lacks',
+  ],
+])('a fault in %s is found (%s)', (file, from, to, problem) => {
+  expect(checkAndroid(spoiled('android', file, from, to), [])).toEqual([
+    expect.stringContaining(problem),
   ]);
 });
 
@@ -51,6 +65,8 @@ test('a permission that a library slips in is found', () => {
 
 test.each([
   ['Podfile', 'setup.rb', 'gone.rb', 'gone.rb does not exist'],
+  ['Podfile', "'Camera'", "'Microphone'", 'lacks NSMicrophoneUsageDescription'],
+  ['Podfile', /.*TARGET'\] =.*/, '', 'Xcode 27'],
   [
     'Midmar.xcodeproj/project.pbxproj',
     '/700Bold/',
