@@ -121,3 +121,37 @@ test('a refused edit is kept with its reason, blocks nothing, and is warned of a
   await button(page, 'Discard').click();
   await expect(shown(page, 'All sent')).toBeVisible();
 });
+
+test('a note that is being typed outlasts a password change on another phone', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  const newPassword = 'another long password';
+  const openNoteForm = async () => {
+    await button(page, /^Wadha/).click();
+    await button(page, 'Add note').click();
+  };
+  await owner.addCamel('Wadha');
+  await phone.signIn();
+  await openNoteForm();
+  await choice(page, '2 stars').click();
+  await field(page, 'Note (optional)').fill('Lame in the near fore');
+
+  await owner.api.me.changePassword({
+    currentPassword: owner.password,
+    newPassword,
+  });
+  await expect(
+    shown(page, 'You have been signed out. Sign in again.'),
+  ).toBeVisible();
+  await field(page, 'Password').fill(newPassword);
+  await button(page, 'Sign in').click();
+
+  await openNoteForm();
+  await snap(page, 'note-form-kept');
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => owner.api.notes.list())
+    .toMatchObject([{rating: 2, text: 'Lame in the near fore'}]);
+});
