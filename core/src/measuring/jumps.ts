@@ -14,6 +14,8 @@ import {movingTimeS, type TrailPoint} from './trail.ts';
 export const ROAD_SPEED_MS = 15;
 /** Noise and a change of pace explain this much of a step. It is about a second of a race. */
 const SLACK_M = 10;
+/** Too little to spoil a time, but it would add 2 km/h to a top speed. */
+const TOP_SPEED_SLACK_M = 3;
 
 type Stretch = [from: Fix, to: Fix];
 
@@ -65,24 +67,26 @@ const leapsOf = (trail: readonly TrailPoint[]) => {
 };
 
 /** A waking receiver's steps that do not fit the pace beside them, or the way that the camel then went. */
-const lurchesOf = (waking: readonly Fix[], origin: Fix) =>
+const lurchesOf = (waking: readonly Fix[], origin: Fix, slackM: number) =>
   waking.flatMap((fix, index): Stretch[] => {
     const before = waking[index - 1];
     const [to, next] = waking.slice(index + 1, index + 3);
-    if (!to || !next || to.t <= origin.t) {
+    if (!to || to.t <= origin.t) {
       return [];
     }
     const from = fix.t < origin.t ? origin : fix;
+    const speedMs = speedBetween(fix, to);
     const paceMs = Math.max(
       before ? speedBetween(before, fix) : 0,
-      speedBetween(to, next),
+      next ? speedBetween(to, next) : speedMs,
     );
-    const mayTurn = before && speedBetween(fix, to) < RUNNING_SPEED_MS;
-    const headwayM = mayTurn
-      ? Infinity
-      : Math.max(0, metresBetween(from, next) - metresBetween(to, next));
+    const mayTurn = before && speedMs < RUNNING_SPEED_MS;
+    const headwayM =
+      mayTurn || !next
+        ? Infinity
+        : Math.max(0, metresBetween(from, next) - metresBetween(to, next));
     const runM = Math.min(headwayM, paceMs * secondsBetween(from.t, to.t));
-    return metresBetween(from, to) > runM + SLACK_M ? [[from, to]] : [];
+    return metresBetween(from, to) > runM + slackM ? [[from, to]] : [];
   });
 
 /** Whether the receiver was on well before the first fix that measuring looked at. */
@@ -104,12 +108,15 @@ export const jumpsIn = (
   const wakings = wakingsOf(plausible).slice(wasAwake(log, first) ? 1 : 0);
   return [
     ...leapsOf(trail),
-    ...wakings.flatMap(waking => lurchesOf(waking, origin)),
+    ...wakings.flatMap(waking => lurchesOf(waking, origin, SLACK_M)),
   ].map(spanOf);
 };
 
-/** The step out of each doubtful fix, whose error may be too small to show as a jump. */
+/** The steps of a waking receiver that are no jumps, but too unsure for a top speed. */
 export const doubtfulStepsIn = ({plausible}: Trace): TimeSpan[] =>
   wakingsOf(plausible)
-    .flatMap(waking => pairsOf(waking.slice(0, 2)))
+    .flatMap(waking => [
+      ...pairsOf(waking.slice(0, 2)),
+      ...lurchesOf(waking, waking[0], TOP_SPEED_SLACK_M),
+    ])
     .map(spanOf);

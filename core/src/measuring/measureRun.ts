@@ -46,19 +46,20 @@ export const measureRun = (
   const jumps = jumpsIn(trace, fixes);
   const estimated = [...gaps, ...jumps];
   const marks = marksOf(origin, gaps, jumps, round);
+  const topSpeedMs =
+    topSpeedOf(trail, [...jumps, ...doubtfulStepsIn(trace)]) ||
+    standing.avgSpeedMs;
   return {
     totalTimeS: origin ? standing.elapsedS : 0,
     distanceM: standing.distanceM,
     avgSpeedMs: standing.avgSpeedMs,
-    topSpeedMs:
-      topSpeedOf(trail, [...jumps, ...doubtfulStepsIn(trace)]) ||
-      standing.avgSpeedMs,
+    topSpeedMs,
     finished: standing.finished,
     ...splitsOf(trail, round.startedAt, estimated),
     marks,
     runningTimeS: runningTimeOf(fixes, round, {...standing, marks}),
     lastKmSpeedMs: lastKmSpeedOf(trail),
-    curve: curveOf(trail, estimated),
+    curve: curveOf(trail, estimated, topSpeedMs),
     path: encodePath(trail),
   };
 };

@@ -80,22 +80,24 @@ const stretchesOf = (steps: Steps): Steps[] => {
     : stretches;
 };
 
-/** Each point is the speed over the stretch that ends there. */
+const hundredths = (speedMs: number) => Math.round(speedMs * 100) / 100;
+
+/** Each point is the speed over the stretch that ends there. Only an estimate exceeds `topSpeedMs`. */
 export const curveOf = (
   trail: readonly TrailPoint[],
   unsure: readonly TimeSpan[],
+  topSpeedMs: number,
 ): RunSummary['curve'] =>
   stretchesOf(stepsOf(trail, unsure).filter(({lengthM}) => lengthM > 0)).map(
     steps => {
+      const endM = Math.round(steps.at(-1)?.endM ?? 0);
       const speedMs = averageSpeedMs(
         totalOf(steps, 'lengthM'),
         totalOf(steps, 'timeS'),
       );
-      const point: [number, number] = [
-        Math.round(steps.at(-1)?.endM ?? 0),
-        Math.round(speedMs * 100) / 100,
-      ];
-      return steps.some(step => step.isUnsure) ? [...point, true] : point;
+      return steps.some(step => step.isUnsure)
+        ? [endM, hundredths(speedMs), true]
+        : [endM, hundredths(Math.min(speedMs, topSpeedMs))];
     },
   );
 

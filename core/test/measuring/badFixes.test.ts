@@ -53,13 +53,21 @@ describe.each([1, 2, 5, 10])('at %d s reports', stepS => {
   });
 });
 
-test('a first fix too little off to tell gives no top speed either', () => {
-  const fixes = [fixAt(0, -8), ...fixesOf(2, 160, 2, steady)];
-  expect(measureRun(fixes, ROUND)).toMatchObject({
-    marks: [],
-    topSpeedMs: expect.closeTo(10),
-  });
-});
+test.each([1, 3])(
+  '%d first fixes too little off to mark give no top speed either',
+  count => {
+    const fixes = fixesOf(
+      0,
+      160,
+      2,
+      each => steady(each) - (each < count * 2 ? 8 : 0),
+    );
+    expect(measureRun(fixes, ROUND)).toMatchObject({
+      marks: [],
+      topSpeedMs: expect.closeTo(10),
+    });
+  },
+);
 
 test('wrong fixes after a gap that agree with each other are outvoted', () => {
   const fixes = [
