@@ -7,6 +7,7 @@ import {
   type DeviceCommand,
   type EditStamps,
   type EditTime,
+  type ErrorCode,
   type FeedPoint,
   type Fix,
   type Note,
@@ -96,6 +97,16 @@ export const tell = ({sockets}: Account, message: SocketMessage) =>
 
 export const liveRoundOf = ({rounds}: Account) =>
   rounds.all().find(round => round.status === 'live');
+
+export const refuseIfRacing = (
+  account: Account,
+  camelId: string | null,
+  code: ErrorCode,
+) => {
+  if (camelId && liveRoundOf(account)?.camelIds.includes(camelId)) {
+    throw new Refusal(code);
+  }
+};
 
 export const stabledCamel = ({camels}: Account, id: string) => {
   const camel = camels.get(id);

@@ -1,5 +1,10 @@
 import * as core from '@midmar/core';
-import {applyEdit, liveRoundOf, stabledCamel, type Account} from './account.ts';
+import {
+  applyEdit,
+  refuseIfRacing,
+  stabledCamel,
+  type Account,
+} from './account.ts';
 import {iso, pageOf, read, type Routes} from './routing.ts';
 
 export const swap = (
@@ -16,22 +21,11 @@ export const swap = (
   }
 };
 
-const refuseIfRacing = (
-  account: Account,
-  camelId: string | null,
-  code: core.ErrorCode,
-) => {
-  if (camelId && liveRoundOf(account)?.camelIds.includes(camelId)) {
-    throw new core.Refusal(code);
-  }
-};
-
 export const createDeviceRoutes = (
   inventory: Map<string, core.DeviceType>,
   accounts: Map<string, Account>,
 ): Routes => ({
-  'GET /devices': ({devices}) =>
-    devices.all().sort((a, b) => a.displayName.localeCompare(b.displayName)),
+  'GET /devices': ({devices}) => devices.all(),
   'GET /devices/:id': ({devices}, {id}) => devices.get(id),
   'POST /devices': ({devices, user}, {input}) => {
     const {serial, displayName = serial} = read(core.deviceClaimSchema, input);
@@ -98,25 +92,21 @@ export const createDeviceRoutes = (
   'GET /commands/:id': ({commands}, {id}) => commands.get(id),
   'POST /devices/:id/commands': ({commands, devices}, {id, input, now}) => {
     const command = read(core.newCommandSchema, input);
-    const {type, settings} = devices.get(id);
-    if (!core.COMMANDS_BY_TYPE[type].includes(command.kind)) {
+    const device = devices.get(id);
+    if (!core.COMMANDS_BY_TYPE[device.type].includes(command.kind)) {
       throw new core.Refusal('not_for_this_device');
     }
-    const isTrigger = command.kind === 'trigger';
-    const whipLevel = Math.min(
-      settings.whipLevel ?? 0,
-      command.payload?.whipLevel ?? Infinity,
-    );
     return commands.create(command, () => ({
       deviceId: id,
       kind: command.kind,
-      payload: isTrigger ? {whipLevel} : {},
+      payload:
+        command.kind === 'trigger'
+          ? core.strikeOf(device, command.payload)
+          : {},
       status: 'pending',
       failure: null,
       createdAt: iso(now),
-      expiresAt: iso(
-        now + (isTrigger ? core.TRIGGER_LIFE_MS : core.COMMAND_TIMEOUT_MS),
-      ),
+      expiresAt: iso(now + core.commandLifeMs(command.kind)),
       ackAt: null,
     }));
   },

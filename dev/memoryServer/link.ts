@@ -1,5 +1,6 @@
 import {Refusal, SERVER_TIME_HEADER} from '@midmar/core';
 import {AxiosError, type AxiosAdapter} from 'axios';
+import {iso} from './routing.ts';
 
 export interface Request {
   /** Such as `PUT /camels/:id`. */
@@ -94,7 +95,7 @@ export const createLink = (
       answered.body,
       config.responseType === 'arraybuffer',
     );
-    const headers = {[SERVER_TIME_HEADER]: new Date(now()).toISOString()};
+    const headers = {[SERVER_TIME_HEADER]: iso(now())};
     if (typeof fault === 'object' && 'until' in fault) {
       await fault.until;
     }

@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import * as core from '@midmar/core';
-import {applyEdit, liveRoundOf, stabledCamel, type Account} from './account.ts';
+import {
+  applyEdit,
+  refuseIfRacing,
+  stabledCamel,
+  type Account,
+} from './account.ts';
 import {swap} from './devices.ts';
 import {iso, latestFirst, pageOf, read, type Routes} from './routing.ts';
 
@@ -42,7 +47,6 @@ export const stableRoutes: Routes = {
     return account.camels
       .all()
       .filter(camel => includeDeleted || !camel.deleted)
-      .sort((a, b) => a.name.localeCompare(b.name))
       .map(camel => present(account, camel));
   },
   'GET /camels/:id': (account, {id}) =>
@@ -71,9 +75,7 @@ export const stableRoutes: Routes = {
     return present(account, applyEdit(camel, {updatedAt: iso(time.at)}, time));
   },
   'DELETE /camels/:id': (account, {id, now}) => {
-    if (liveRoundOf(account)?.camelIds.includes(id)) {
-      throw new core.Refusal('camel_in_live_round');
-    }
+    refuseIfRacing(account, id, 'camel_in_live_round');
     Object.assign(account.camels.get(id), {deleted: true, photoUrl: null});
     notesOf(account, id).forEach(account.notes.remove);
     swap(account, {deviceId: null, camelId: id}, {at: now, onArrival: true});

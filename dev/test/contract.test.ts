@@ -197,8 +197,8 @@ describe.each(SERVERS)('%s', (_name, start) => {
     const other = await addCamel('Asayel');
     await api.devices.update(device.id, {camelId: other.id});
     expect(await api.camels.list()).toMatchObject([
-      {name: 'Asayel', deviceId: device.id},
       {name: 'Sabha', deviceId: null},
+      {name: 'Asayel', deviceId: device.id},
     ]);
   });
 

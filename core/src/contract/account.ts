@@ -4,7 +4,6 @@ import {code, email, id, instant, line, paragraph} from '../input/fields.ts';
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 export const MAX_SUPPORT_LENGTH = 4000;
-export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_LIFE_MIN = 15;
 
 export const languageSchema = z.enum(['ar', 'en']);

@@ -90,7 +90,7 @@ export const createApi = (transport: Transport) => {
       create: (body: account.NewSupportMessage) =>
         post<account.SupportMessage>('/support', body),
     },
-    /** Listed whole, by name. */
+    /** Listed whole, oldest first. */
     camels: {
       ...collection<
         camels.Camel,
@@ -120,7 +120,7 @@ export const createApi = (transport: Transport) => {
       typeof notes.noteChangesSchema,
       typeof notes.notesQuerySchema
     >('/notes'),
-    /** Listed whole, by name. */
+    /** Listed whole, oldest first. */
     devices: {
       ...collection<
         devices.Device,

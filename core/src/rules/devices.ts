@@ -1,4 +1,9 @@
-import type {CommandFailure, CommandKind} from '../contract/commands.ts';
+import {
+  COMMAND_TIMEOUT_MS,
+  type CommandFailure,
+  type CommandKind,
+  TRIGGER_LIFE_MS,
+} from '../contract/commands.ts';
 import {
   SETTING_RANGES,
   type DeviceSettings,
@@ -28,6 +33,18 @@ export const isOnline = (lastSeenAt: number | null, now: number): boolean =>
 
 export const isBatteryLow = (batteryPct: number | null): boolean =>
   batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+
+/** How long after its creation a command may still be carried out. */
+export const commandLifeMs = (kind: CommandKind): number =>
+  kind === 'trigger' ? TRIGGER_LIFE_MS : COMMAND_TIMEOUT_MS;
+
+/** The intensity last asked for. A level that came with the trigger can lower it, and never raise it. */
+export const strikeOf = (
+  {settings}: {settings: DeviceSettings},
+  {whipLevel = Infinity}: DeviceSettings = {},
+): DeviceSettings => ({
+  whipLevel: Math.min(settings.whipLevel ?? 0, whipLevel),
+});
 
 interface Trigger {
   createdAt: Date | string;
