@@ -6,7 +6,7 @@ import {
   type Place,
 } from '@midmar/core';
 import {clientOf} from '@midmar/server/testing/client';
-import {delay, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
 import {type RecordedFix, SimulatedDevice} from '../simulator/index.ts';
 import {Mount} from './mount.ts';
 import type {DemoServer} from './seed.ts';
@@ -63,7 +63,7 @@ const switchOn = async ({url, database, clock}: DemoServer, unit: DemoUnit) => {
     url,
     locate: mount.locate,
     settings: memory?.settings,
-    clock: {now: () => clock.now(), sleep: (ms, signal) => delay(ms, {signal})},
+    clock: {now: () => clock.now()},
   });
   device.firmware.reporting = memory?.reporting ?? true;
   const link = clientOf(url, unit.secret).api.deviceLink;

@@ -1,4 +1,4 @@
-import {shifted, START_LINE} from '../simulator/oval.ts';
+import {shifted, START_LINE} from '../simulator/index.ts';
 import {dayOf} from './days.ts';
 import {fixesOfRun} from './history.ts';
 import {unless} from './refusals.ts';

@@ -11,7 +11,7 @@ import {Firmware} from './firmware.ts';
 import {openLink, retryDelayMs} from './link.ts';
 import type {Locator} from './receiver.ts';
 
-export interface DeviceClock {
+interface DeviceClock {
   now: () => number;
   /** Rejects when `signal` aborts. */
   sleep: (ms: number, signal: AbortSignal) => Promise<unknown>;
@@ -30,7 +30,7 @@ export interface DeviceOptions {
   locate: Locator;
   batteryPct?: number;
   settings?: DeviceSettings;
-  clock?: DeviceClock;
+  clock?: Partial<DeviceClock>;
 }
 
 interface DeviceEvents {
@@ -49,8 +49,6 @@ interface DeviceEvents {
 /** A tracker or robot jockey, as an ordinary client of the device link. */
 export class SimulatedDevice extends EventEmitter<DeviceEvents> {
   readonly firmware: Firmware;
-  /** Replace it to move the device to another camel or recording. */
-  locate: Locator;
 
   private readonly clock: DeviceClock;
   private readonly loops = new Set<Promise<void>>();
@@ -61,8 +59,7 @@ export class SimulatedDevice extends EventEmitter<DeviceEvents> {
     super();
     const {type, batteryPct = 100, settings} = options;
     this.firmware = new Firmware(type, batteryPct, settings);
-    this.locate = options.locate;
-    this.clock = options.clock ?? REAL_CLOCK;
+    this.clock = {...REAL_CLOCK, ...options.clock};
   }
 
   start(): this {
@@ -119,7 +116,7 @@ export class SimulatedDevice extends EventEmitter<DeviceEvents> {
     this.repeat(signal, async () => {
       const now = this.clock.now();
       if (this.firmware.reporting) {
-        this.firmware.log(this.locate(now));
+        this.firmware.log(this.options.locate(now));
         this.emit('queued');
       }
       dueAt += this.firmware.intervalMs;
