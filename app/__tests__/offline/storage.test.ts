@@ -2,12 +2,16 @@ import {randomUUID} from 'node:crypto';
 import {createCamel, updateCamel} from '../../redux/actions/camels';
 import * as selectors from '../../redux/selectors';
 import {recordsReceived} from '../../redux/slices/recordSlices';
+import {loadRace} from '../../redux/sync/loadRaces';
+import {asUser} from '../../redux/sync/userScope';
 import {
   addCamel,
   addRaceDay,
+  elapse,
   runRound,
   settle,
   signedInPhone,
+  startPhone,
 } from '../support';
 
 jest.useFakeTimers();
@@ -117,6 +121,56 @@ test('2,000 camels and years of results stay within the limits of Android, the l
   const statsOf = ({id}) => phone.select(selectors.selectStatsOfRound, id);
   expect(statsOf(rounds[0])).toHaveLength(35);
   expect(statsOf(rounds.at(-1))).toBeUndefined();
+});
+
+test('2,000 camels keep their 2,000 devices', async () => {
+  const {phone, camel, device} = await signedInPhone(addRaceDay);
+  await phone.setOnline(false);
+  const camels = Array.from({length: 1999}, () => ({
+    ...camel,
+    id: randomUUID(),
+  }));
+  const devices = camels.map(({id}) => ({
+    ...device,
+    id: randomUUID(),
+    camelId: id,
+  }));
+  phone.dispatch(
+    recordsReceived({camels: {put: camels}, devices: {put: devices}}),
+  );
+  await settle();
+  await phone.restart();
+
+  expect(
+    phone.select(selectors.selectCamels).filter(each => each.deviceId),
+  ).toHaveLength(2000);
+});
+
+test('the stable opens before the history is read, which then replaces nothing newer', async () => {
+  const {phone, owner, race, round, stats} = await signedInPhone(addSeason);
+  phone.stop();
+  await owner.api.races.update(race.id, {name: 'Renamed'});
+  const {storage} = phone.services;
+  const getMany = async keys => {
+    if (keys.some(key => key.includes('/results/'))) {
+      await new Promise(resolve => setTimeout(resolve, 1000));
+    }
+    return storage.getMany(keys);
+  };
+
+  const slow = await startPhone(null, {
+    server: phone.link,
+    storage: {...storage, getMany},
+  });
+  expect(slow.select(selectors.selectIsRestored)).toBe(true);
+  expect(slow.select(selectors.selectCamels)).toHaveLength(1);
+  expect(slow.select(selectors.selectRaces)).toEqual([]);
+
+  await slow.dispatch(asUser(scope => loadRace(scope, race.id)));
+  await slow.setOnline(false);
+  await elapse(1000);
+  expect(slow.select(selectors.selectRace, race.id).name).toBe('Renamed');
+  expect(slow.select(selectors.selectStatsOfRound, round.id)).toEqual(stats);
 });
 
 test('an edit rewrites one chunk of the cache, and a refresh with no news rewrites none', async () => {

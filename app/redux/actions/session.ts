@@ -10,10 +10,11 @@ import type {
 } from '@midmar/core';
 import type {input} from 'zod';
 import {failureOf} from '../../models/failure';
+import type {TableName} from '../../models/records';
 import {selectIsRestored, selectLanguage} from '../selectors/session';
 import {clockRestored} from '../slices/clockSlice';
 import {queueRestored} from '../slices/queueSlice';
-import {recordsReceived} from '../slices/recordSlices';
+import {recordsReceived, TABLE_NAMES} from '../slices/recordSlices';
 import {
   languageChosen,
   sessionRestored,
@@ -24,15 +25,21 @@ import {storageFailed} from '../storage/phoneStorage';
 import type {AppThunk} from '../store/thunk';
 import {ignore} from '../sync/background';
 import {apiWith} from '../sync/transport';
-import {asUser, openScope, type UserScope} from '../sync/userScope';
+import {asUser, beginRead, openScope, type UserScope} from '../sync/userScope';
 import {updatePreferences} from './account';
+
+/** All that the first screen shows. */
+const STABLE_TABLES: TableName[] = ['camels', 'devices'];
+const HISTORY_TABLES = TABLE_NAMES.filter(
+  name => !STABLE_TABLES.includes(name),
+);
 
 /** Reads what the phone holds for a user. Resolves with the function that puts it into the store. */
 const readAccount =
-  (account: SignedIn): AppThunk<Promise<() => void>> =>
+  (account: SignedIn, tables: TableName[]): AppThunk<Promise<() => void>> =>
   async (dispatch, _getState, context) => {
     const storage = context.storage.ofUser(account.user.id);
-    const {queue, records, pushCursor} = await storage.read();
+    const {queue, records, pushCursor} = await storage.read(tables);
     return () => {
       context.scope?.close({revoke: true});
       dispatch(queueRestored(queue));
@@ -49,7 +56,7 @@ const readAccount =
 const enter =
   (account: SignedIn): AppThunk =>
   async (dispatch, getState, {storage}) => {
-    const open = await dispatch(readAccount(account));
+    const open = await dispatch(readAccount(account, TABLE_NAMES));
     open();
     dispatch(signedIn(account));
     await storage.saveSession(getState()).catch(ignore);
@@ -67,13 +74,20 @@ const leave =
     ]).catch(storageFailed);
   };
 
+const restoreHistory = asUser(async scope => {
+  const accept = beginRead(scope);
+  accept(await scope.storage.readCache(HISTORY_TABLES));
+});
+
+/** The app opens as soon as the stable is read, while years of history are still on their way. */
 export const restoreSession =
   (): AppThunk =>
   async (dispatch, getState, {storage}) => {
     const stored = await storage.readSession();
     const account = stored?.session.account ?? null;
     const open =
-      account && (await dispatch(readAccount(account)).catch(ignore));
+      account &&
+      (await dispatch(readAccount(account, STABLE_TABLES)).catch(ignore));
     if (selectIsRestored(getState())) {
       return;
     }
@@ -86,6 +100,9 @@ export const restoreSession =
         stored ? {...stored.session, account: open ? account : null} : {},
       ),
     );
+    if (open) {
+      await dispatch(restoreHistory);
+    }
   };
 
 /** Tells the server of the sign-outs that it has not heard of. */

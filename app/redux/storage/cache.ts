@@ -20,6 +20,8 @@ const holdSameRows = (a: Chunk, b: Chunk) =>
 export const createCache = (storage: AsyncStorage, userId: string) => {
   const folder = KEYS.cache(userId);
   const keyOf = (name: TableName, digit: string) => `${folder}${name}/${digit}`;
+  const keysOf = (name: TableName) =>
+    CHUNK_DIGITS.map(digit => keyOf(name, digit));
   const storedChunks = new Map<string, Chunk>();
   const storedRows = new Map<TableName, Chunk>();
 
@@ -43,27 +45,26 @@ export const createCache = (storage: AsyncStorage, userId: string) => {
 
   return {
     /** The caches of other users and versions make way, since the budget is for one. */
-    read: async (): Promise<RecordUpdate> => {
+    read: async (names: TableName[]): Promise<RecordUpdate> => {
       const keys = await keysUnder(storage, KEYS.everyCache);
-      const ownKeys = keys.filter(key => key.startsWith(folder));
-      const entries = await readEntries(storage, ownKeys);
-      ownKeys.forEach((key, index) => {
+      const wanted = names.flatMap(keysOf).filter(key => keys.includes(key));
+      const entries = await readEntries(storage, wanted);
+      wanted.forEach((key, index) => {
         const entry = entries[index];
         if (isChunk(entry)) {
           storedChunks.set(key, entry);
         }
       });
-      const unusable = keys.filter(key => !storedChunks.has(key));
+      const unusable = [
+        ...keys.filter(key => !key.startsWith(folder)),
+        ...wanted.filter(key => !storedChunks.has(key)),
+      ];
       if (unusable.length > 0) {
         await storage.removeMany(unusable);
       }
       const rowsOf = (name: TableName) =>
-        CHUNK_DIGITS.flatMap(
-          digit => storedChunks.get(keyOf(name, digit)) ?? [],
-        );
-      return Object.fromEntries(
-        TABLE_NAMES.map(name => [name, {put: rowsOf(name)}]),
-      );
+        keysOf(name).flatMap(key => storedChunks.get(key) ?? []);
+      return Object.fromEntries(names.map(name => [name, {put: rowsOf(name)}]));
     },
     save: async (tables: Tables) => {
       for (const name of TABLE_NAMES) {

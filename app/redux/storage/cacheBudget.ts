@@ -6,6 +6,7 @@ import type {Rows, Table, TableName, Tables} from '../../models/records';
 /** 5.4 MB in all, which leaves room for the queue under Android's 6 MB. */
 const BUDGET_BYTES = {
   camels: 1_600_000,
+  /** Devices also get what the camels leave. */
   devices: 500_000,
   racesWithRounds: 600_000,
   notes: 600_000,
@@ -49,6 +50,20 @@ const latestOf = <Name extends TableName & keyof typeof BUDGET_BYTES>(
     latestWithin(table, BUDGET_BYTES[name], timeOf),
   );
 
+const camels = latestOf('camels', camel =>
+  camel.deleted ? null : camel.updatedAt,
+);
+
+const devices = createSelector(
+  [(tables: Tables) => tables.devices, camels],
+  (allDevices, keptCamels) =>
+    latestWithin(
+      allDevices,
+      BUDGET_BYTES.devices + BUDGET_BYTES.camels - sum(keptCamels, bytesOf),
+      device => device.lastSeenAt,
+    ),
+);
+
 const roundsTable = (tables: Tables) => tables.rounds;
 
 const racesWithRounds = createSelector(
@@ -86,8 +101,8 @@ const shortened = weakMapMemoize(({id, form}: Rows['forms']) => {
 export const ROWS_TO_KEEP: {
   [Name in TableName]: (tables: Tables) => Rows[Name][];
 } = {
-  camels: latestOf('camels', camel => (camel.deleted ? null : camel.updatedAt)),
-  devices: latestOf('devices', device => device.lastSeenAt),
+  camels,
+  devices,
   races: tables => racesWithRounds(tables).races,
   rounds: tables => racesWithRounds(tables).rounds,
   notes: latestOf('notes', note => note.createdAt),

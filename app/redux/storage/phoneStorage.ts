@@ -2,7 +2,7 @@ import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import pLimit, {type LimitFunction} from 'p-limit';
 import type {QueuedEdit, RefusedEdit} from '../../models/edit';
 import {ApiFailure} from '../../models/failure';
-import type {RecordUpdate, Tables} from '../../models/records';
+import type {RecordUpdate, TableName, Tables} from '../../models/records';
 import type {PushCursor} from '../../services/server/pushInbox';
 import type {ClockState} from '../slices/clockSlice';
 import type {QueueState} from '../slices/queueSlice';
@@ -47,12 +47,15 @@ const createUserStorage = (
     };
   };
 
+  const readCache = (tables: TableName[]) =>
+    cache.read(tables).catch((): RecordUpdate => ({}));
+
   return {
-    read: () =>
+    read: (tables: TableName[]) =>
       inTurn(async () => {
         const [queue, records, cursor] = await Promise.all([
           readQueue().catch(storageFailed),
-          cache.read().catch((): RecordUpdate => ({})),
+          readCache(tables),
           readEntry(storage, cursorKey),
         ]);
         const pushCursor = hasFields(cursor, 'seq', 'sentAt')
@@ -60,6 +63,7 @@ const createUserStorage = (
           : null;
         return {queue, records, pushCursor};
       }),
+    readCache: (tables: TableName[]) => inTurn(readCache, tables),
     /** On a full phone the cache makes way, since the server can give it again. */
     saveEdit: (edit: StoredEdit) => {
       const write = () =>
