@@ -50,10 +50,10 @@ export const findPhoto = async (
   photoUrl: string,
   size: PhotoSize,
 ) => {
-  await ensureFile(scope, photoUrl, size);
-  const uri = await scope.services.files.uriOf(
-    photoPath(scope, photoUrl, size),
-  );
+  const lookUp = () =>
+    scope.services.files.uriOf(photoPath(scope, photoUrl, size));
+  const uri =
+    (await lookUp()) ?? (await ensureFile(scope, photoUrl, size).then(lookUp));
   if (uri) {
     scope.dispatch(photoFound({name: photoFileName(photoUrl, size), uri}));
   }
