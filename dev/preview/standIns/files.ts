@@ -2,16 +2,12 @@ import {createStore, delMany, get, keys, set} from 'idb-keyval';
 import type {FileStore} from '../../../app/services/files';
 
 const disk = createStore('preview-files', 'files');
-const uris = new Map<string, string>();
 
 const pathsUnder = async (folder: string) =>
   (await keys<string>(disk)).filter(path => path.startsWith(`${folder}/`));
 
 export const files: FileStore = {
-  write: async (path, bytes) => {
-    await set(path, bytes, disk);
-    uris.delete(path);
-  },
+  write: (path, bytes) => set(path, bytes, disk),
   read: async path => {
     const bytes = await get<ArrayBuffer>(path, disk);
     if (!bytes) {
@@ -21,12 +17,9 @@ export const files: FileStore = {
   },
   uriOf: async path => {
     const bytes = await get<ArrayBuffer>(path, disk);
-    if (!bytes) {
-      return null;
-    }
-    const uri = uris.get(path) ?? URL.createObjectURL(new Blob([bytes]));
-    uris.set(path, uri);
-    return uri;
+    return bytes
+      ? `data:image/jpeg;base64,${new Uint8Array(bytes).toBase64()}`
+      : null;
   },
   list: async folder => {
     const names = (await pathsUnder(folder)).map(path =>

@@ -1,4 +1,4 @@
-import {toBlob} from 'html-to-image';
+import {domToBlob} from 'modern-screenshot';
 import type {SharingService} from '../../../app/services/sharing';
 import {records} from './records';
 
@@ -6,14 +6,11 @@ import {records} from './records';
 export const sharing: SharingService = {
   capture: async view => {
     // In a browser, a view's ref is its element.
-    const png = await toBlob(view.current as unknown as HTMLElement, {
-      pixelRatio: 2,
+    const png = await domToBlob(view.current as unknown as HTMLElement, {
+      scale: 2,
       // A view may be laid out off the screen just to be captured.
       style: {position: 'relative', inset: '0', margin: '0'},
     });
-    if (!png) {
-      throw new Error('The view has no size');
-    }
     return png.arrayBuffer();
   },
   share: ({name, mimeType, bytes}) => {
