@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {
-  COMMAND_TIMEOUT_MS,
+  commandLifeMs,
   COMMANDS_BY_TYPE,
   DEFAULT_SETTINGS,
   mergeEdit,
   Refusal,
-  TRIGGER_LIFE_MS,
+  strikeOf,
   type DeviceSettings,
   type EditTime,
   type NewCommand,
@@ -17,7 +17,7 @@ import {wake} from '../platform/wakeups.ts';
 import {asOf, contradicts, failed} from './command-life.ts';
 import {CommandEntity, type CommandRow} from './command.entity.ts';
 import {saveCommands} from './save-commands.ts';
-import {holdToWhipInterval, softenedTriggers, strikeOf} from './trigger.ts';
+import {holdToWhipInterval, softenedTriggers} from './trigger.ts';
 
 const findPending = async (
   manager: EntityManager,
@@ -39,9 +39,7 @@ const enqueue = async (
 ) => {
   const {id: deviceId, ownerId} = device;
   const lastSeq = await manager.maximum(CommandEntity, 'seq', {deviceId});
-  const expiresAt = new Date(
-    now + (kind === 'trigger' ? TRIGGER_LIFE_MS : COMMAND_TIMEOUT_MS),
-  );
+  const expiresAt = new Date(now + commandLifeMs(kind));
   const command: CommandRow = {
     id,
     ownerId,

@@ -1,16 +1,8 @@
-import {Refusal, whipWaitS, type DeviceSettings} from '@midmar/core';
+import {Refusal, strikeOf, whipWaitS} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
 import type {DeviceEntity} from '../devices/device.entity.ts';
 import {asOf} from './command-life.ts';
 import {CommandEntity, type CommandRow} from './command.entity.ts';
-
-/** The intensity last asked for. A level that came with the trigger can lower it, and never raise it. */
-export const strikeOf = (
-  {settings}: DeviceEntity,
-  {whipLevel = Infinity}: DeviceSettings,
-): DeviceSettings => ({
-  whipLevel: Math.min(settings.whipLevel ?? 0, whipLevel),
-});
 
 /** The uncollected triggers, held to an intensity that was lowered after the tap. */
 export const softenedTriggers = (
