@@ -29,6 +29,6 @@ export const resetMail = (
   return {
     subject,
     text: [lead, code, close].join('\n\n'),
-    html: `<div lang="${language}" dir="${direction}"><p>${lead}</p><h1 dir="ltr">${inFours(code)}</h1><p>${close}</p></div>`,
+    html: `<div lang="${language}" dir="${direction}"><p>${lead}</p><h1><span dir="ltr">${inFours(code)}</span></h1><p>${close}</p></div>`,
   };
 };
