@@ -20,7 +20,8 @@ export const deploy = async () => {
 
   const start = async (url = databaseUrl, nodeOptions = []) => {
     const server = await startServerProcess(url, {
-      entry: [...nodeOptions, ...entry],
+      // Just before the script, since the last of two settings wins.
+      entry: entry.toSpliced(-1, 0, ...nodeOptions),
       environment: {DATABASE_POOL_SIZE: '4'},
     });
     onTestFinished(() => server.stop('SIGKILL'));

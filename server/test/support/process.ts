@@ -24,7 +24,11 @@ export const buildServer = async () => {
     cwd: SERVER_FOLDER,
   });
   return {
-    entry: ['--enable-source-maps', join(folder, 'main.js')],
+    entry: [
+      '--enable-source-maps',
+      '--max-old-space-size=1024',
+      join(folder, 'main.js'),
+    ],
     remove: () => rm(folder, {recursive: true}),
   };
 };
