@@ -44,6 +44,8 @@ export const createServer = async (
     // Low enough for a live round's polls, and as small as level 6 within a tenth at half the time.
     threshold: 400,
     zlibOptions: {level: 3},
+    // A full field's poll is about 4 kB, for which a stream costs more than the compressing.
+    syncThreshold: 16_384,
     globalDecompression: false,
   });
   app.useGlobalPipes(new InputPipe());
