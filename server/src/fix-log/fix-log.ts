@@ -1,5 +1,6 @@
 import type {Fix, TimeSpan} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {packedRowsSql, unpackRows} from '../database/packed-rows.ts';
 import {queryPrepared} from '../database/query-prepared.ts';
 import {allowSilence} from '../database/silence.ts';
 import {epochMsOf, timestampOf} from './epoch-sql.ts';
@@ -79,11 +80,11 @@ export const appendFixes = async (
   return fresh;
 };
 
-type FixRow = [t: number, lat: number, lng: number, speedMs: number | null];
+type FixRow = [t: number, lat: number, lng: number, speedMs: number];
 
 const READ = `
   SELECT "deviceId", (
-    SELECT coalesce(json_agg(ARRAY[${epochMsOf('t')}, lat, lng, "speedMs"] ORDER BY t), '[]')
+    SELECT ${packedRowsSql([epochMsOf('t'), 'lat', 'lng', `coalesce("speedMs", 'NaN')`])}
     FROM fixes WHERE "sourceId" = source.id AND t BETWEEN $3 AND $4
   ) AS fixes
   FROM fix_sources source WHERE "ownerId" = $1 AND "deviceId" = ANY($2)`;
@@ -95,15 +96,17 @@ export const readFixes = async (
   deviceIds: string[],
   {from, to}: TimeSpan,
 ): Promise<Map<string, Fix[]>> => {
-  const rows = await manager.query<{deviceId: string; fixes: FixRow[]}[]>(
-    READ,
-    [ownerId, deviceIds, new Date(from), new Date(to)],
-  );
+  const rows = await manager.query<{deviceId: string; fixes: Buffer}[]>(READ, [
+    ownerId,
+    deviceIds,
+    new Date(from),
+    new Date(to),
+  ]);
   return new Map(
     rows.map(({deviceId, fixes}) => [
       deviceId,
-      fixes.map(([t, lat, lng, speedMs]) =>
-        speedMs === null ? {t, lat, lng} : {t, lat, lng, speedMs},
+      unpackRows<FixRow>(fixes, 4).map(([t, lat, lng, speedMs]) =>
+        Number.isNaN(speedMs) ? {t, lat, lng} : {t, lat, lng, speedMs},
       ),
     ]),
   );

@@ -16,9 +16,6 @@ const OVER_AFTER_MS = 12_000;
 const devicesOf = (worn: WornDevice[]) =>
   uniq(worn.map(({deviceId}) => deviceId));
 
-export const brokeAround = (run: CamelRun, at: Date): boolean =>
-  brokeTogether({brokeAt: run.brokeAt.getTime()}, {brokeAt: at.getTime()});
-
 const toLoggedRun = ({
   camelId,
   brokeAt,
@@ -27,8 +24,8 @@ const toLoggedRun = ({
   avgSpeedMs,
 }: CamelRun) => ({
   camelId,
-  brokeAt: brokeAt.toISOString(),
-  endedAt: endedAt.toISOString(),
+  brokeAt: new Date(brokeAt).toISOString(),
+  endedAt: new Date(endedAt).toISOString(),
   distanceM,
   avgSpeedMs,
 });
@@ -56,7 +53,7 @@ export class FoundRunsService {
     const logged = await findLoggedRuns(
       manager,
       own,
-      [{from, to: this.clock.date()}],
+      [{from: from.getTime(), to: this.clock.now()}],
       this.overBy(),
     );
     const runs = logged.filter(({held}) => !held);
@@ -64,7 +61,7 @@ export class FoundRunsService {
     return runs.map(run => ({
       ...toLoggedRun(run),
       companions: beside
-        .filter(other => brokeAround(other, run.brokeAt))
+        .filter(other => brokeTogether(other, run))
         .map(toLoggedRun),
     }));
   }
@@ -73,11 +70,11 @@ export class FoundRunsService {
   brokenAround(
     manager: EntityManager,
     worn: WornDevice[],
-    times: Date[],
+    times: number[],
   ): Promise<CamelRun[]> {
     const spans = times.map(at => ({
-      from: new Date(at.getTime() - BROKE_TOGETHER_MS),
-      to: new Date(at.getTime() + BROKE_TOGETHER_MS),
+      from: at - BROKE_TOGETHER_MS,
+      to: at + BROKE_TOGETHER_MS,
     }));
     return findLoggedRuns(manager, worn, spans, this.overBy());
   }
@@ -106,8 +103,7 @@ export class FoundRunsService {
       return [];
     }
     // Newest first, and unscanned fixes seldom reach back past one run.
-    for (const {brokeAt, endedAt} of runs) {
-      const run = {brokeAt: brokeAt.getTime(), endedAt: endedAt.getTime()};
+    for (const run of runs) {
       if (
         !(await this.scanner.catchUpBeside(ownerId, devicesOf(others), run))
       ) {

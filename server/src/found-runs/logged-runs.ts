@@ -1,9 +1,9 @@
-import {ROUND_TIME_LIMIT_MS} from '@midmar/core';
+import {ROUND_TIME_LIMIT_MS, type LoggedRun, type TimeSpan} from '@midmar/core';
 import type {EntityManager} from 'typeorm';
 import type {WornDevice} from '../devices/worn-devices.ts';
-import type {LoggedRunEntity} from './logged-run.entity.ts';
+import {epochMsOf, timestampOf} from '../fix-log/epoch-sql.ts';
 
-export type CamelRun = Omit<LoggedRunEntity, 'sourceId' | 'hasGap'> &
+export type CamelRun = Omit<LoggedRun, 'hasGap'> &
   Pick<WornDevice, 'camelId' | 'deviceId'> & {held: boolean};
 
 /** How far a camel may gallop on past the line, or before a late Start, within the same run. */
@@ -29,15 +29,15 @@ const IS_HELD = `EXISTS (
 )`;
 
 const RUNS = `
-  SELECT worn."camelId", worn."deviceId", run."brokeAt", run."endedAt", run."distanceM", run."avgSpeedMs",
-    ${IS_HELD} AS held
+  SELECT worn."camelId", worn."deviceId", run."distanceM", run."avgSpeedMs", ${IS_HELD} AS held,
+    ${epochMsOf('run."brokeAt"')} AS "brokeAt", ${epochMsOf('run."endedAt"')} AS "endedAt"
   FROM json_to_recordset($1) AS worn ("camelId" uuid, "deviceId" uuid, "from" timestamptz, until timestamptz)
   JOIN camels ON camels.id = worn."camelId" AND NOT camels.deleted
   JOIN fix_sources source ON source."deviceId" = worn."deviceId"
   JOIN logged_runs run ON run."sourceId" = source.id AND tstzrange(worn."from", worn.until) @> run."brokeAt"
-  WHERE run."endedAt" <= $3 AND EXISTS (
-    SELECT FROM json_to_recordset($2) AS span ("from" timestamptz, "to" timestamptz)
-    WHERE run."brokeAt" BETWEEN span."from" AND span."to"
+  WHERE run."endedAt" <= $3 AND run."brokeAt" <@ (
+    SELECT range_agg(tstzrange(${timestampOf('span."from"')}, ${timestampOf('span."to"')}, '[]'))
+    FROM json_to_recordset($2) AS span ("from" float8, "to" float8)
   )
   ORDER BY run."brokeAt" DESC`;
 
@@ -45,7 +45,7 @@ const RUNS = `
 export const findLoggedRuns = (
   manager: EntityManager,
   worn: WornDevice[],
-  spans: {from: Date; to: Date}[],
+  spans: TimeSpan[],
   endedBy: Date,
 ): Promise<CamelRun[]> =>
   manager.query(RUNS, [JSON.stringify(worn), JSON.stringify(spans), endedBy]);

@@ -1,5 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import {
+  brokeTogether,
   recoveredDistanceM,
   Refusal,
   type QuickRun,
@@ -7,10 +8,7 @@ import {
   type RunRecovery,
 } from '@midmar/core';
 import {DataSource, type EntityManager} from 'typeorm';
-import {
-  brokeAround,
-  FoundRunsService,
-} from '../found-runs/found-runs.service.ts';
+import {FoundRunsService} from '../found-runs/found-runs.service.ts';
 import type {CamelRun} from '../found-runs/logged-runs.ts';
 import {RoundDeadlines} from '../live/round-deadlines.ts';
 import {startRound, storePastRound} from '../live/start-round.ts';
@@ -28,16 +26,14 @@ const unsavedRunAmong = (
 ) => {
   // Fixes that arrived since the run was listed may have moved its break a little.
   const run = logged.find(
-    each => each.camelId === camelId && brokeAround(each, new Date(brokeAt)),
+    each =>
+      each.camelId === camelId &&
+      brokeTogether(each, {brokeAt: Date.parse(brokeAt)}),
   );
   if (!run || run.held) {
     throw new Refusal(run ? 'run_already_saved' : 'not_found');
   }
-  return {
-    ...run,
-    brokeAt: run.brokeAt.getTime(),
-    endedAt: run.endedAt.getTime(),
-  };
+  return run;
 };
 
 @Injectable()
@@ -72,7 +68,7 @@ export class TrainingService {
       const logged = await this.foundRuns.brokenAround(
         manager,
         worn,
-        asked.map(({brokeAt}) => new Date(brokeAt)),
+        asked.map(({brokeAt}) => Date.parse(brokeAt)),
       );
       const runs = asked.map(each => unsavedRunAmong(logged, each));
       const distanceM = plan.distanceM ?? recoveredDistanceM(runs);
