@@ -16,30 +16,26 @@ interface RankingRow {
   lastRunAt: string;
 }
 
+// The index gives each camel's runs oldest first, so picking from arrays needs no sort.
 const rankingSql = (time: string) => `
   WITH run AS (
     SELECT "camelId", "roundId", "startedAt", "lastKmSpeedMs", "${time}" AS "timeS"
     FROM results
     WHERE "ownerId" = $1 AND "roundDistanceM" = $2 AND timed AND "${time}" IS NOT NULL
+    ORDER BY "camelId", "startedAt"
   ), ranked AS (
-    SELECT DISTINCT ON ("camelId") "camelId",
-      "roundId" AS "bestRoundId", "startedAt" AS "bestAt", "timeS" AS "bestS",
-      last_value("roundId") OVER camel AS "latestRoundId",
-      last_value("startedAt") OVER camel AS "latestAt",
-      last_value("timeS") OVER camel AS "latestS",
-      last_value("lastKmSpeedMs") OVER camel AS "lastKmSpeedMs",
-      (count(*) OVER camel)::integer AS "runCount"
-    FROM run
-    WINDOW camel AS (
-      PARTITION BY "camelId" ORDER BY "startedAt" ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING
-    )
-    ORDER BY "camelId", "timeS", "startedAt"
+    SELECT "camelId", count(*)::integer AS "runCount",
+      array_agg("roundId") AS rounds, array_agg("startedAt") AS starts,
+      array_agg("timeS") AS times, array_agg("lastKmSpeedMs") AS speeds,
+      array_position(array_agg("timeS"), min("timeS")) AS best
+    FROM run GROUP BY "camelId"
   )
-  SELECT "camelId", "runCount", "bestRoundId", "bestS", "latestRoundId", "latestS", "lastKmSpeedMs",
-    ${isoOf('"bestAt"')} AS "bestAt", ${isoOf('"latestAt"')} AS "latestAt",
+  SELECT "camelId", "runCount", speeds["runCount"] AS "lastKmSpeedMs",
+    rounds[best] AS "bestRoundId", ${isoOf('starts[best]')} AS "bestAt", times[best] AS "bestS",
+    rounds["runCount"] AS "latestRoundId", ${isoOf('starts["runCount"]')} AS "latestAt", times["runCount"] AS "latestS",
     (SELECT ${isoOf('max("startedAt")')} FROM results WHERE "camelId" = ranked."camelId" AND "distanceM" > 0) AS "lastRunAt"
   FROM ranked JOIN camels ON camels.id = "camelId" AND NOT deleted
-  ORDER BY "bestS", ranked."bestAt"`;
+  ORDER BY "bestS", starts[best]`;
 
 export const rankStable = async (
   manager: EntityManager,
