@@ -5,6 +5,7 @@ import {
   type DeviceReport,
   type ReportReply,
 } from '@midmar/core';
+import * as z from 'zod';
 import {DeviceSecret, ForDevices} from '../auth/access.ts';
 import {Replies} from '../http/decorators.ts';
 import {IngestService} from './ingest.service.ts';
@@ -18,7 +19,7 @@ export class ReportsController {
   @Replies(reportReplySchema)
   report(
     @DeviceSecret() secret: string,
-    @Body({schema: deviceReportSchema}) report: DeviceReport,
+    @Body({schema: z.compile(deviceReportSchema)}) report: DeviceReport,
   ): Promise<ReportReply> {
     return this.ingest.submit(secret, report);
   }

@@ -20,18 +20,20 @@ const parameter = z.preprocess(
   text,
 );
 
-export const osmAndParametersSchema = z
-  .object({
-    id: parameter,
-    deviceid: parameter,
-    timestamp: parameter,
-    lat: parameter,
-    lon: parameter,
-    location: parameter,
-    valid: parameter,
-    batt: parameter,
-  })
-  .partial();
+export const osmAndParametersSchema = z.compile(
+  z
+    .object({
+      id: parameter,
+      deviceid: parameter,
+      timestamp: parameter,
+      lat: parameter,
+      lon: parameter,
+      location: parameter,
+      valid: parameter,
+      batt: parameter,
+    })
+    .partial(),
+);
 
 const fieldsOf = <T extends z.ZodRawShape>(shape: T) =>
   z.object(shape).optional().catch(undefined);
