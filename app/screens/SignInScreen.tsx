@@ -81,6 +81,9 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
             {...passwordInput}
           />
           <SubmitButton title={t('account.signIn.action')} action={submit} />
+          {submit.failure?.code === 'too_many_requests' && (
+            <Notice text={t('account.signIn.orReset')} />
+          )}
           <Button
             kind="quiet"
             title={t('account.signIn.forgot')}

@@ -21,6 +21,8 @@ const UnsentEditsScreen = () => {
   return (
     <Screen title={t('edits.title')} banner={null}>
       <ListBody
+        // It may hold no control, and a keyboard must still scroll it.
+        tabIndex={0}
         data={[
           ...section(t('edits.refused'), refused),
           ...section(t('edits.waiting'), waiting),

@@ -5,6 +5,8 @@ const OTHER_SCRIPT: Record<Language, RegExp> = {
   ar: /[a-z]/i,
 };
 
-/** Isolates text in the other script, so that it does not pull nearby words and digits out of order. */
+/** Isolates text in the other script, so that it does not pull nearby words and digits out of order. An isolate ends with its line. */
 export const embedIn = (language: Language, text: string): string =>
-  OTHER_SCRIPT[language].test(text) ? `\u2068${text}\u2069` : text;
+  OTHER_SCRIPT[language].test(text)
+    ? text.replace(/.+/g, '\u2068$&\u2069')
+    : text;

@@ -66,6 +66,7 @@ const AccountSection = ({user}: AccountSectionProps) => {
         />
         <ListRow
           icon={LogOut}
+          directional
           title={t('settings.signOut.action')}
           onPress={() => setSheet('signOut')}
         />

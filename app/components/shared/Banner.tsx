@@ -22,6 +22,7 @@ const Banner = ({text, tone, icon}: BannerProps) => (
       variant="detail"
       weight="semiBold"
       color={tones[tone].text}
+      maxFontSizeMultiplier={1.3}
       style={styles.text}>
       {text}
     </Txt>

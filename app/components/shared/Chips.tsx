@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   wrapped: {flexWrap: 'wrap'},
   chip: {
     paddingHorizontal: space.lg,
-    borderRadius: radius.round,
+    borderRadius: radius.control,
     backgroundColor: palette.well,
   },
 });

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {palette, space, TOUCH_DP} from '../../assets/theme';
+import {palette, space} from '../../assets/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Txt from './Txt';
@@ -18,6 +18,9 @@ export interface HeaderProps {
   /** White `IconButton`s or a clock, at the end. */
   actions?: ReactNode;
 }
+
+/** Past this many characters a title is set smaller, so that two lines hold it. */
+const LONG_TITLE = 26;
 
 const Header = ({title, subtitle, icon, actions}: HeaderProps) => {
   const {t} = useTranslation();
@@ -41,7 +44,7 @@ const Header = ({title, subtitle, icon, actions}: HeaderProps) => {
       )}
       <View style={styles.words}>
         <Txt
-          variant="title"
+          variant={title.length > LONG_TITLE ? 'heading' : 'title'}
           color="white"
           role="heading"
           numberOfLines={2}
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
     backgroundColor: palette.teal,
   },
-  icon: {width: TOUCH_DP, alignItems: 'center'},
+  icon: {paddingHorizontal: space.sm},
   words: {
     flex: 1,
     minHeight: 54,

@@ -11,6 +11,8 @@ interface ListRowProps {
   title: string;
   detail?: string;
   icon?: LucideIcon;
+  /** The icon points the other way in Arabic. */
+  directional?: boolean;
   danger?: boolean;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
@@ -23,13 +25,20 @@ const ListRow = ({
   title,
   detail,
   icon,
+  directional,
   danger,
   onPress,
   children,
 }: ListRowProps) => {
   const content = (
     <>
-      {icon && <Icon icon={icon} color={danger ? 'red' : 'teal'} />}
+      {icon && (
+        <Icon
+          icon={icon}
+          color={danger ? 'red' : 'teal'}
+          directional={directional}
+        />
+      )}
       <View style={styles.words}>
         <Txt weight="semiBold" color={danger ? 'red' : 'ink'}>
           {title}

@@ -34,7 +34,7 @@ const Notice = ({text, tone = 'neutral', icon}: NoticeProps) => {
 
 const styles = StyleSheet.create({
   notice: {padding: space.md, borderRadius: radius.control},
-  text: {flex: 1},
+  text: {flex: 1, minWidth: 0},
 });
 
 export default Notice;

@@ -60,7 +60,11 @@ const SheetPanel = ({
         onLayout={({nativeEvent: {layout}}) => onHeight?.(layout.height)}
         style={[styles.content, {paddingBottom: bottom + space.lg}]}>
         <Row style={styles.top}>
-          <Txt variant="title" role="heading" style={styles.title}>
+          <Txt
+            variant="title"
+            role="heading"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}>
             {title}
           </Txt>
           <IconButton
@@ -85,8 +89,8 @@ const styles = StyleSheet.create({
   handle: {backgroundColor: palette.divider},
   scrim: {backgroundColor: palette.scrim},
   content: {gap: space.md, padding: space.lg},
-  top: {marginEnd: -space.sm},
-  title: {flex: 1},
+  top: {alignItems: 'flex-start', marginEnd: -space.sm},
+  title: {flex: 1, alignSelf: 'center'},
 });
 
 export default SheetPanel;

@@ -83,6 +83,7 @@ const TextField = ({
             variant={floating ? 'caption' : 'body'}
             color={accent ?? 'muted'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.label}>
             {label}
           </Txt>

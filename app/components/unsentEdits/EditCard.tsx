@@ -6,9 +6,9 @@ import {useAppDispatch} from '../../redux/hooks';
 import {useAction} from '../../utils/useAction';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
+import DangerAction from '../shared/DangerAction';
 import FailureNotice from '../shared/FailureNotice';
 import ListRow from '../shared/ListRow';
-import Row from '../shared/Row';
 import EditContent from './EditContent';
 
 interface EditCardProps {
@@ -20,7 +20,6 @@ const EditCard = ({edit}: EditCardProps) => {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const retry = useAction(() => dispatch(retryEdit(edit.editId)));
-  const discard = useAction(() => dispatch(discardEdit(edit.editId)));
 
   return (
     <Card>
@@ -35,23 +34,19 @@ const EditCard = ({edit}: EditCardProps) => {
       <EditContent edit={edit} />
       {'failure' in edit && (
         <>
-          <FailureNotice
-            failure={discard.failure ?? retry.failure ?? edit.failure}
+          <FailureNotice failure={retry.failure ?? edit.failure} />
+          <Button
+            kind="outline"
+            title={t('common.retry')}
+            onPress={retry.run}
           />
-          <Row wrap>
-            <Button
-              grow
-              kind="quietDanger"
-              title={t('edits.discard')}
-              onPress={discard.run}
-            />
-            <Button
-              grow
-              kind="outline"
-              title={t('common.retry')}
-              onPress={retry.run}
-            />
-          </Row>
+          <DangerAction
+            action={t('edits.discard')}
+            title={t('edits.discardTitle')}
+            body={t('edits.discardBody')}
+            confirmTitle={t('edits.discard')}
+            onConfirm={() => dispatch(discardEdit(edit.editId))}
+          />
         </>
       )}
     </Card>

@@ -8,14 +8,14 @@ import type {
   UserChanges,
 } from '@midmar/core';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
 import english from '../../locales/en/edits';
 import type {Edit} from '../../models/edit';
 import {useAppSelector} from '../../redux/hooks';
 import {selectRacesById} from '../../redux/selectors';
+import {embedIn} from '../../utils/embedIn';
 import {useCamelNames} from '../../utils/useCamelWords';
-import Txt from '../shared/Txt';
+import FactList from '../shared/FactList';
 
 interface EditContentProps {
   edit: Edit;
@@ -41,10 +41,14 @@ const EditContent = ({edit}: EditContentProps) => {
   const content: Content = 'content' in edit ? edit.content : {};
   const {sex, camelId, camelIds, raceId, date, distanceM, language, speedUnit} =
     content;
+  const {rating, registrationNo, microchipNo} = content;
   const worded = {
     ...content,
     ...content.settings,
     sex: sex && t(`common.sex.${sex}`),
+    rating: rating && t('notes.stars', {count: rating}),
+    registrationNo: registrationNo && format.code(registrationNo),
+    microchipNo: microchipNo && format.code(microchipNo),
     camelId: camelId && nameOf(camelId),
     camelIds: camelIds && format.list(camelIds.map(nameOf)),
     raceId: raceId && races[raceId]?.name,
@@ -57,24 +61,18 @@ const EditContent = ({edit}: EditContentProps) => {
   const textOf = (value: string | number | boolean | null) =>
     typeof value === 'boolean'
       ? t(value ? 'edits.on' : 'edits.off')
-      : String(value ?? '') || t('edits.nothing');
+      : embedIn(format.language, String(value ?? '')) || t('edits.nothing');
 
-  return FIELDS.map(field => {
+  const facts = FIELDS.flatMap<[string, string]>(field => {
     const value = worded[field];
     // In a new record a blank was never filled in. In an edit it was cleared.
     const isSkipped = !value && edit.kind.startsWith('create');
-    return (
-      value !== undefined &&
-      !isSkipped && (
-        <View key={field}>
-          <Txt variant="caption" color="muted">
-            {t(`edits.fields.${field}`)}
-          </Txt>
-          <Txt selectable>{textOf(value)}</Txt>
-        </View>
-      )
-    );
+    return value === undefined || isSkipped
+      ? []
+      : [[t(`edits.fields.${field}`), textOf(value)]];
   });
+
+  return <FactList facts={facts} />;
 };
 
 export default EditContent;

@@ -10,6 +10,7 @@ export default {
   signIn: {
     action: 'Sign in',
     forgot: 'Forgot password?',
+    orReset: 'To get in now, use “Forgot password?” and a mailed code.',
     newHere: 'New here?',
     register: 'Create a free account',
   },
@@ -22,7 +23,7 @@ export default {
     title: 'Reset password',
     intro: 'Enter your account’s e-mail and we will send you a code.',
     send: 'Send code',
-    sent: 'If {{email}} has an account, a code is on its way. It works once, for {{minutes}} minutes.',
+    sent: 'If {{email}} has an account, a code is on its way. Use the one in the newest e-mail. It works once, for {{minutes}} minutes.',
     code: 'Code from the e-mail',
     action: 'Set password and sign in',
     again: 'Ask for a new code',

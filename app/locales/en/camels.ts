@@ -1,7 +1,7 @@
 export default {
   inStable: '{{camels}} in your stable',
   add: 'Add camel',
-  search: 'Search by name or number',
+  search: 'Name or number',
   ageClass: 'Age class',
   allAges: 'All ages',
   latestRating: 'Latest rating {{rating}}',

@@ -7,6 +7,8 @@ export default {
   none: 'All sent',
   noneBody: 'Every change made on this phone is on the server.',
   discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  discardBody: 'It is on this phone only, and cannot be brought back.',
   on: 'On',
   off: 'Off',
   nothing: 'None',
