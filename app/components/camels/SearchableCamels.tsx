@@ -1,5 +1,5 @@
 import type {Camel} from '@midmar/core';
-import {useDeferredValue, useEffect, useRef} from 'react';
+import {useDeferredValue, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
@@ -12,7 +12,6 @@ import type {CamelSearch} from '../../utils/useCamelSearch';
 import ListBody from '../shared/ListBody';
 import SearchField from '../shared/SearchField';
 import CamelFilters from './CamelFilters';
-import {useIsTyping} from './useIsTyping';
 
 interface SearchableCamelsProps extends Omit<FlatListProps<Camel>, 'data'> {
   search: CamelSearch;
@@ -44,7 +43,7 @@ const SearchableCamels = ({
   const scroller = useRef<FlatList<Camel>>(null);
   const isScrolled = useRef(false);
   const {query, filters} = search;
-  const [isTyping, setIsTyping] = useIsTyping(query);
+  const [isTyping, setIsTyping] = useState(false);
 
   useEffect(() => {
     // Even a scroll that moves nothing costs a layout.
@@ -72,6 +71,7 @@ const SearchableCamels = ({
           label={t('camels.search')}
           value={query}
           onChange={onType}
+          onFocus={() => setIsTyping(true)}
         />
         <CamelFilters {...filters} withSex={withSex} />
       </View>
@@ -79,7 +79,7 @@ const SearchableCamels = ({
         ref={scroller}
         data={useTopFirst(search.matches)}
         keyExtractor={slotOf}
-        // Each keystroke refills every row that is drawn, so those out of view wait for a pause.
+        // Each keystroke refills every row that is drawn, so those out of view wait for a scroll.
         windowSize={isTyping ? 1 : 3}
         initialNumToRender={ROWS_IN_VIEW}
         onScroll={onScroll}

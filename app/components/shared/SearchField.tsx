@@ -12,9 +12,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocus?: () => void;
 }
 
-const SearchField = ({label, value, onChange}: SearchFieldProps) => {
+const SearchField = ({label, value, onChange, onFocus}: SearchFieldProps) => {
   const {t} = useTranslation();
   return (
     <Row style={styles.frame}>
@@ -25,6 +26,7 @@ const SearchField = ({label, value, onChange}: SearchFieldProps) => {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
