@@ -37,6 +37,8 @@ const connect = async (settings: Settings) =>
     extra: {
       keepAlive: true,
       keepAliveInitialDelayMillis: CONNECT_WITHIN_MS,
+      // Lets a batch of reports send a statement before the last is answered.
+      pipeline: true,
       // Frees the locks of a process that froze or lost its network.
       idle_in_transaction_session_timeout: LONGEST_SILENCE_MS,
     },
