@@ -25,7 +25,7 @@ test.describe('in Arabic', () => {
     await owner.addCamel('أصايل', {birthYear: THIS_YEAR - 2});
     await owner.addCamel('Sabha', {registrationNo: 'AE-2041'});
     await owner.addCamel('<b>x</b>');
-    const rows = button(page, /أنثى/);
+    const rows = button(page, /أنثى|بكرة/);
     const search = page.getByRole('searchbox');
     await phone.signIn();
     await expect(shown(page, 'في عزبتك 3 مطايا')).toBeVisible();

@@ -34,6 +34,9 @@ const daysBetween = (when: When, now: number) =>
 /** Built when first used, since loading its locale data would delay the start. */
 const grouped = weakMapMemoize(() => new Intl.NumberFormat('en-US'));
 
+const isYoung = (ageClass: AgeClass | null) =>
+  ageClass !== null && ageClass !== 'heel' && ageClass !== 'zumool';
+
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** A half rounds up, as in a race time and the CSV. `toFixed` alone takes 46.15 down. */
@@ -155,7 +158,7 @@ export const createFormat = (language: Language, speedUnit: SpeedUnit) => {
     /** `Female · Laqaya` */
     camelClass: weakMapMemoize((sex: Sex, ageClass: AgeClass | null) =>
       facts(
-        t(`common.sex.${sex}`),
+        t(`common.${isYoung(ageClass) ? 'youngSex' : 'sex'}.${sex}`),
         ageClass && t(`common.ageClass.${ageClass}`),
       ),
     ),

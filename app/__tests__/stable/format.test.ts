@@ -69,6 +69,15 @@ test('an identity number keeps its groups in order, in the digits 0–9', () => 
   expect(arabic.code('٩٨٥ ١٢٠')).toBe('\u2068985 120\u2069');
 });
 
+test.each([
+  ['female', 'laqaya', 'بكرة · لقايا'],
+  ['male', 'thanaya', 'قعود · ثنايا'],
+  ['male', 'zumool', 'ذكر · زمول'],
+  ['female', null, 'أنثى'],
+])('a %s of class %s is called as trainers call it', (sex, ageClass, words) => {
+  expect(arabic.camelClass(sex, ageClass)).toBe(words);
+});
+
 test('speeds follow the chosen unit', () => {
   expect(plain(createFormat('en', 'ms').speed(10))).toBe('10.0 m/s');
 });

@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {palette, space} from '../../assets/theme';
-import Row from '../shared/Row';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Txt from '../shared/Txt';
 
 interface FigureStripProps {
@@ -8,21 +8,29 @@ interface FigureStripProps {
   figures: {label: string; value: string | null | undefined}[];
 }
 
-/** Labelled figures side by side, at the foot of a card. */
-const FigureStrip = ({figures}: FigureStripProps) => (
-  <Row wrap style={styles.strip}>
-    {figures.map(({label, value}) => (
-      <View key={label} accessible style={styles.figure}>
-        <Txt weight="bold" centered>
-          {value ?? '–'}
-        </Txt>
-        <Txt variant="caption" color="muted" centered>
-          {label}
-        </Txt>
-      </View>
-    ))}
-  </Row>
-);
+/** Labelled figures at the foot of a card: side by side, or a line each where large text leaves no room. */
+const FigureStrip = ({figures}: FigureStripProps) => {
+  const cramped = useIsCramped();
+  const stacked = useWindowDimensions().fontScale > 1 && cramped;
+
+  return (
+    <View style={[styles.strip, !stacked && styles.columns]}>
+      {figures.map(({label, value}) => (
+        <View
+          key={label}
+          accessible
+          style={stacked ? styles.line : styles.column}>
+          <Txt variant={cramped ? 'detail' : 'body'} weight="bold" centered>
+            {value ?? '–'}
+          </Txt>
+          <Txt variant="caption" color="muted" centered>
+            {label}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   strip: {
@@ -30,7 +38,14 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.divider,
   },
-  figure: {flexGrow: 1, minWidth: '30%'},
+  columns: {flexDirection: 'row', gap: space.sm},
+  column: {flexGrow: 1, flexShrink: 1, minWidth: '28%'},
+  line: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });
 
 export default FigureStrip;

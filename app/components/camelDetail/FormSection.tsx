@@ -1,5 +1,6 @@
 import type {CamelForm} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
+import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,8 +8,8 @@ import type {Read} from '../../models/read';
 import DistanceChips from '../ranking/DistanceChips';
 import {shownDistance} from '../ranking/placings';
 import Button from '../shared/Button';
+import Notice from '../shared/Notice';
 import SectionTitle from '../shared/SectionTitle';
-import Txt from '../shared/Txt';
 import Unloaded from '../shared/Unloaded';
 import DistanceFormCard from './DistanceFormCard';
 
@@ -34,9 +35,7 @@ const FormSection = ({
           loading={loading}
           failure={data ? null : failure}
           onRetry={refetch}>
-          <Txt variant="detail" color="muted">
-            {t('form.none')}
-          </Txt>
+          <Notice icon={Timer} text={t('form.none')} />
         </Unloaded>
       </>
     );

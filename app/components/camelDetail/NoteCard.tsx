@@ -35,16 +35,14 @@ const NoteCard = ({
       <Row spread wrap>
         <Stars rating={rating} />
         <UnsentMark id={id} />
-        <Row>
+        <Row style={styles.date}>
           <Txt variant="detail" color="muted">
             {format.date(createdAt)}
           </Txt>
           <Icon icon={Pencil} color="muted" size={16} />
         </Row>
       </Row>
-      {text !== '' && (
-        <Txt>{text.replace(/.+/g, line => embedIn(format.language, line))}</Txt>
-      )}
+      {text !== '' && <Txt>{embedIn(format.language, text)}</Txt>}
       {raceId && (
         <Row>
           <Pill
@@ -60,6 +58,7 @@ const NoteCard = ({
 
 const styles = StyleSheet.create({
   card: {gap: space.sm},
+  date: {marginStart: 'auto'},
 });
 
 export default memo(NoteCard);

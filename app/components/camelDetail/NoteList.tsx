@@ -37,7 +37,9 @@ const NoteList = ({camel: {id, averageRating, noteCount}}: NoteListProps) => {
         averageRating === null ? null : (
           <Row accessible wrap gap="md">
             <Icon icon={Star} color="gold" size={32} filled />
-            <Txt variant="display">{format.tenths(averageRating)}</Txt>
+            <Txt variant="display" maxFontSizeMultiplier={1}>
+              {format.tenths(averageRating)}
+            </Txt>
             <View>
               <Txt weight="semiBold">{t('camels.detail.averageRating')}</Txt>
               <Txt variant="detail" color="muted">

@@ -1,6 +1,6 @@
 import type {Camel} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
-import {useAppSelector, useCamelForm} from '../../redux/hooks';
+import {useAppSelector, useCamelForm, useFoundRuns} from '../../redux/hooks';
 import {selectNotesOfCamel} from '../../redux/selectors';
 import FoundRunsSection from '../foundRuns/FoundRunsSection';
 import ScrollBody from '../shared/ScrollBody';
@@ -17,6 +17,9 @@ interface OverviewProps {
 const Overview = ({camel}: OverviewProps) => {
   const {t} = useTranslation();
   const form = useCamelForm(camel.id);
+  const found = useFoundRuns(camel.id);
+  // Runs that wait to be saved come first. Word that there are none comes last.
+  const hasFound = Boolean(found.data?.length);
   const [latestNote] = useAppSelector(state =>
     selectNotesOfCamel(state, camel.id),
   );
@@ -24,7 +27,7 @@ const Overview = ({camel}: OverviewProps) => {
     <ScrollBody>
       <ProfileCard camel={camel} form={form.data} />
       <WornDevice camel={camel} />
-      <FoundRunsSection camelId={camel.id} />
+      {hasFound && <FoundRunsSection found={found} />}
       <FormSection form={form} />
       {latestNote && (
         <>
@@ -32,6 +35,8 @@ const Overview = ({camel}: OverviewProps) => {
           <NoteCard note={latestNote} />
         </>
       )}
+      <IdentitySection camel={camel} />
+      {!hasFound && <FoundRunsSection found={found} />}
     </ScrollBody>
   );
 };

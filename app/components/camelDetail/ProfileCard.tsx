@@ -24,41 +24,30 @@ const ProfileCard = ({camel, form}: ProfileCardProps) => {
   const now = useServerNow(60_000);
   const cramped = useIsCramped();
   const photoUri = useCamelPhoto(camel.id, 'full');
-  const origin = format.facts(
-    camel.birthYear !== null &&
-      t('camels.detail.born', {year: camel.birthYear}),
-    camel.breed,
-  );
-  const {registrationNo, microchipNo, ownerLabel, averageRating} = camel;
-  const identity = [
-    registrationNo &&
-      t('camels.detail.registrationNo', {value: format.code(registrationNo)}),
-    microchipNo &&
-      t('camels.detail.microchipNo', {value: format.code(microchipNo)}),
-    ownerLabel && t('camels.detail.ownerLabel', {value: ownerLabel}),
-  ]
-    .filter(Boolean)
-    .join('\n');
-  const papers = identity !== '' && (
-    <Txt selectable variant="detail" color="muted">
-      {identity}
-    </Txt>
-  );
+  const camelClass = useCamelClass(camel);
+  const {birthYear, breed, averageRating} = camel;
 
   return (
     <Card>
       <Row gap="lg">
-        <Thumbnail uri={photoUri} name={camel.name} size={cramped ? 88 : 112} />
+        <Thumbnail uri={photoUri} name={camel.name} size={cramped ? 72 : 96} />
         <View style={styles.words}>
-          <Txt variant="heading">{useCamelClass(camel)}</Txt>
-          {origin !== '' && <Txt variant="detail">{origin}</Txt>}
-          {!cramped && papers}
+          <Txt variant="heading">{camelClass}</Txt>
+          {birthYear !== null && (
+            <Txt variant="detail" color="muted">
+              {t('camels.detail.born', {year: birthYear})}
+            </Txt>
+          )}
+          {breed !== null && (
+            <Txt variant="detail" color="muted">
+              {breed}
+            </Txt>
+          )}
           <Row>
             <UnsentMark id={camel.id} />
           </Row>
         </View>
       </Row>
-      {cramped && papers}
       <FigureStrip
         figures={[
           {

@@ -8,9 +8,11 @@ import {useAppSelector, useDevices} from '../../redux/hooks';
 import {selectDevice} from '../../redux/selectors';
 import DeviceBadge from '../devices/DeviceBadge';
 import DeviceSwapSheet from '../devices/DeviceSwapSheet';
+import PairingCard from '../devices/PairingCard';
 import ReadinessPill from '../devices/ReadinessPill';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
+import ListRow from '../shared/ListRow';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
 import Txt from '../shared/Txt';
@@ -27,11 +29,14 @@ const WornDevice = ({camel}: WornDeviceProps) => {
   const [swapping, setSwapping] = useState(false);
   const device = useAppSelector(state => selectDevice(state, camel.deviceId));
   useDevices({pollMs: device && POLL_MS});
+  const onSwap = () => setSwapping(true);
 
   return (
-    <Card style={styles.card}>
-      <Row wrap spread>
-        {device ? (
+    <>
+      {device ? (
+        <PairingCard
+          changeLabel={t('camels.detail.changeDevice')}
+          onChange={onSwap}>
           <Touchable
             onPress={() =>
               navigation.navigate('DeviceDetail', {deviceId: device.id})
@@ -45,39 +50,38 @@ const WornDevice = ({camel}: WornDeviceProps) => {
               </Row>
             </View>
           </Touchable>
-        ) : (
-          <Txt weight="semiBold" color="muted">
-            {t('devices.none')}
-          </Txt>
-        )}
-        <Button
-          kind="quiet"
-          title={t(
-            device ? 'devices.detail.change' : 'camels.detail.fitDevice',
-          )}
-          label={device && t('camels.detail.changeDevice')}
-          onPress={() => setSwapping(true)}
-        />
-      </Row>
+        </PairingCard>
+      ) : (
+        <Card>
+          <ListRow
+            title={t('devices.none')}
+            detail={t('camels.detail.fitBody')}
+          />
+          <Button
+            kind="outline"
+            title={t('camels.detail.fitDevice')}
+            onPress={onSwap}
+          />
+        </Card>
+      )}
       {swapping && (
         <DeviceSwapSheet
           camelId={camel.id}
           onClose={() => setSwapping(false)}
         />
       )}
-    </Card>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: space.md, paddingEnd: space.xs},
   device: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
   },
-  words: {flexShrink: 1},
+  words: {flex: 1},
 });
 
 export default WornDevice;

@@ -2,14 +2,13 @@ import type {Device} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../assets/theme';
 import {useAppSelector} from '../../redux/hooks';
 import {selectCamel} from '../../redux/selectors';
+import PairingCard from '../devices/PairingCard';
 import Button from '../shared/Button';
 import CamelThumbnail from '../shared/CamelThumbnail';
 import Card from '../shared/Card';
 import ListRow from '../shared/ListRow';
-import Row from '../shared/Row';
 import Txt from '../shared/Txt';
 
 interface FittingCardProps {
@@ -34,31 +33,19 @@ const FittingCard = ({device: {id: deviceId, camelId}}: FittingCardProps) => {
     );
   }
   return (
-    <Card style={styles.card}>
-      <Row wrap style={styles.line}>
-        <Row gap="md" style={styles.camel}>
-          <CamelThumbnail camel={camel} />
-          <View style={styles.words}>
-            <Txt variant="detail" color="muted">
-              {t('devices.detail.fittedTo')}
-            </Txt>
-            <Txt variant="heading">{camel.name}</Txt>
-          </View>
-        </Row>
-        <Button
-          kind="quiet"
-          title={t('devices.detail.change')}
-          onPress={onChoose}
-        />
-      </Row>
-    </Card>
+    <PairingCard changeLabel={t('devices.detail.change')} onChange={onChoose}>
+      <CamelThumbnail camel={camel} />
+      <View style={styles.words}>
+        <Txt variant="detail" color="muted">
+          {t('devices.detail.fittedTo')}
+        </Txt>
+        <Txt variant="heading">{camel.name}</Txt>
+      </View>
+    </PairingCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: space.md, paddingEnd: space.xs},
-  line: {justifyContent: 'flex-end'},
-  camel: {flexGrow: 1, flexBasis: 160},
   words: {flex: 1},
 });
 

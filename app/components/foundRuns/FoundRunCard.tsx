@@ -16,6 +16,7 @@ import Button from '../shared/Button';
 import Card from '../shared/Card';
 import FailureNotice from '../shared/FailureNotice';
 import ListRow from '../shared/ListRow';
+import Row from '../shared/Row';
 
 interface FoundRunCardProps {
   run: FoundRun;
@@ -51,36 +52,40 @@ const FoundRunCard = ({run}: FoundRunCardProps) => {
 
   const names = format.list(companions.map(each => nameOf(each.camelId)));
   return (
-    <Card style={styles.card}>
+    <Card>
       <ListRow
         title={t('training.found.run', {
           ...when,
           distance: format.roughDistance(run.distanceM),
           speed: format.speed(run.avgSpeedMs),
         })}
-        detail={names ? t('training.found.brokeWith', {names}) : undefined}>
+        detail={names ? t('training.found.brokeWith', {names}) : undefined}
+      />
+      <Row wrap style={styles.actions}>
         <Button
+          grow
           title={t('common.save')}
           label={t('training.found.saveRun', when)}
           busy={save.pending}
           onPress={() => save.run([])}
         />
-      </ListRow>
-      {companions.length > 0 && (
-        <Button
-          kind="outline"
-          title={t('training.found.saveTogether')}
-          disabled={save.pending}
-          onPress={() => save.run(companions)}
-        />
-      )}
+        {companions.length > 0 && (
+          <Button
+            grow
+            kind="outline"
+            title={t('training.found.saveTogether')}
+            disabled={save.pending}
+            onPress={() => save.run(companions)}
+          />
+        )}
+      </Row>
       <FailureNotice failure={save.failure} />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: space.md},
+  actions: {rowGap: space.sm},
 });
 
 export default FoundRunCard;

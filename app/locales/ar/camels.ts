@@ -49,11 +49,9 @@ export default {
     lastRun: 'آخر ركضة',
     changeDevice: 'تغيير الجهاز',
     fitDevice: 'تركيب جهاز',
+    fitBody: 'بالجهاز تُحسب توقيتات المطية وتظهر على الخريطة.',
     show: 'عرض',
     sections: {overview: 'نبذة', races: 'مشاركات', notes: 'ملاحظات'},
-    registrationNo: 'التسجيل {{value}}',
-    microchipNo: 'الشريحة {{value}}',
-    ownerLabel: 'المالك: {{value}}',
     born: 'مواليد {{year}}',
   },
 } satisfies ArabicOf<typeof english>;

@@ -61,6 +61,7 @@ export default {
   camelCount_many: '{{count}} مطية',
   camelCount_other: '{{count}} مطية',
   sex: {female: 'أنثى', male: 'ذكر'},
+  youngSex: {female: 'بكرة', male: 'قعود'},
   ageClass: {
     mafareed: 'مفاريد',
     haqayeq: 'حقايق',

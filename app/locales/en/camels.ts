@@ -46,11 +46,9 @@ export default {
     lastRun: 'Last run',
     changeDevice: 'Change device',
     fitDevice: 'Fit a device',
+    fitBody: 'With one, its runs are timed and it shows on the map.',
     show: 'Show',
     sections: {overview: 'Profile', races: 'Past races', notes: 'Notes'},
-    registrationNo: 'Reg. {{value}}',
-    microchipNo: 'Chip {{value}}',
-    ownerLabel: 'Owner: {{value}}',
     born: 'Born {{year}}',
   },
 };

@@ -49,6 +49,8 @@ export default {
   camelCount_one: '{{count}} camel',
   camelCount_other: '{{count}} camels',
   sex: {female: 'Female', male: 'Male'},
+  // Arabic has its own words for a camel that is not yet fully grown.
+  youngSex: {female: 'Female', male: 'Male'},
   ageClass: {
     mafareed: 'Mafareed',
     haqayeq: 'Haqayeq',

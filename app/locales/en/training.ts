@@ -7,7 +7,7 @@ export default {
   },
   found: {
     title: 'Found runs',
-    about: 'The device recorded these outside any round.',
+    about: 'Recorded outside any round',
     none: 'No unsaved runs in the last {{span}}. If you forget Start, the run shows here.',
     run: '{{day}} {{time}}, {{distance}}, {{speed}}',
     saveRun: 'Save the run of {{day}} {{time}}',
