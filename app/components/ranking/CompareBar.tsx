@@ -24,6 +24,7 @@ const CompareBar = ({runs, children}: CompareBarProps) => {
         variant="detail"
         color="muted"
         aria-live="polite"
+        maxFontSizeMultiplier={1.3}
         style={styles.words}>
         {isEnough
           ? t('form.compare.picked', {...COMPARED_RUNS, picked: runs.length})

@@ -30,6 +30,7 @@ const PlacingCard = ({
   const {t} = useTranslation();
   const format = useFormat();
   const {camel, place, best, gapS} = placing;
+  const camelClass = useCamelClass(camel);
   return (
     <Touchable
       role="checkbox"
@@ -46,15 +47,17 @@ const PlacingCard = ({
           />
         </View>
         <CamelThumbnail camel={camel} />
-        <Row wrap style={styles.headline}>
-          <View style={styles.words}>
+        <View style={styles.words}>
+          <Row spread wrap>
             <Txt weight="bold">{camel.name}</Txt>
-            <Txt variant="detail" color="muted">
-              {useCamelClass(camel)}
+            <Txt variant="title" maxFontSizeMultiplier={1.2}>
+              {format.raceTime(best.timeS)}
             </Txt>
-          </View>
-          <View style={styles.time}>
-            <Txt variant="title">{format.raceTime(best.timeS)}</Txt>
+          </Row>
+          <Row spread wrap>
+            <Txt variant="detail" color="muted">
+              {camelClass}
+            </Txt>
             <Txt
               variant="caption"
               weight="semiBold"
@@ -63,8 +66,8 @@ const PlacingCard = ({
                 ? t('results.behind', {time: format.seconds(gapS)})
                 : t('form.ranking.fastest')}
             </Txt>
-          </View>
-        </Row>
+          </Row>
+        </View>
       </Row>
       <PaceFigures {...placing} />
     </Touchable>
@@ -78,9 +81,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   place: {alignItems: 'center'},
-  headline: {flex: 1},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
-  time: {alignItems: 'flex-end'},
+  words: {flex: 1},
 });
 
 export default PlacingCard;

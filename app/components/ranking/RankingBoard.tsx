@@ -5,8 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../assets/theme';
 import {useCamelNames} from '../../utils/useCamelWords';
-import CamelFilters from '../camels/CamelFilters';
-import BasisSwitch from '../runs/BasisSwitch';
 import Button from '../shared/Button';
 import ListBody from '../shared/ListBody';
 import Notice from '../shared/Notice';
@@ -15,6 +13,7 @@ import Unloaded from '../shared/Unloaded';
 import CompareBar from './CompareBar';
 import DistanceChips from './DistanceChips';
 import PlacingCard from './PlacingCard';
+import RankingFilters from './RankingFilters';
 import {usePickedRuns} from './usePickedRuns';
 import {usePlacings} from './usePlacings';
 
@@ -70,8 +69,11 @@ const RankingBoard = ({
               value={distanceM}
               onChange={afresh(onDistance)}
             />
-            <CamelFilters {...search.filters} withSex />
-            <BasisSwitch value={basis} onChange={afresh(setChosenBasis)} />
+            <RankingFilters
+              filters={search.filters}
+              basis={basis}
+              onBasis={afresh(setChosenBasis)}
+            />
           </View>
         }
         ListEmptyComponent={

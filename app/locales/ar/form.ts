@@ -38,6 +38,7 @@ export default {
   ranking: {
     title: 'التصنيف',
     open: 'فتح صفحة {{name}}',
+    filters: 'تصفية',
     fastest: 'الأسرع',
     empty: {
       title: 'لا توجد توقيتات بعد',

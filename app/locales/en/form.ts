@@ -31,6 +31,7 @@ export default {
   ranking: {
     title: 'Ranking',
     open: 'Open {{name}}',
+    filters: 'Filter',
     fastest: 'Fastest',
     empty: {
       title: 'No times yet',
