@@ -9,10 +9,10 @@ import ReportingCard from '../components/deviceDetail/ReportingCard';
 import SettingsCard from '../components/deviceDetail/SettingsCard';
 import TriggerDock from '../components/deviceDetail/TriggerDock';
 import {DEVICE_POLL_MS} from '../components/devices/condition';
-import Row from '../components/shared/Row';
+import Card from '../components/shared/Card';
+import FactList from '../components/shared/FactList';
 import Screen from '../components/shared/Screen';
 import ScrollBody from '../components/shared/ScrollBody';
-import Txt from '../components/shared/Txt';
 import Unloaded from '../components/shared/Unloaded';
 import UnsentMark from '../components/shared/UnsentMark';
 import type {ScreenProps} from '../navigation/routes';
@@ -51,12 +51,10 @@ const DeviceDetailScreen = ({route}: ScreenProps<'DeviceDetail'>) => {
             <RecentCommands recent={recent} />
           </>
         )}
-        <Row spread wrap>
-          <Txt selectable variant="detail" color="muted">
-            {t('devices.detail.serial', {serial: device.serial})}
-          </Txt>
+        <Card>
+          <FactList facts={[[t('devices.add.serial'), device.serial]]} />
           <UnsentMark id={deviceId} />
-        </Row>
+        </Card>
         <RemoveDevice device={device} />
       </ScrollBody>
       {COMMANDS_BY_TYPE[device.type].includes('trigger') && (

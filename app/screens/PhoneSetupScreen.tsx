@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DEVICE_POLL_MS} from '../components/devices/condition';
+import SetupStep from '../components/devices/SetupStep';
 import {
   TRACKING_APPS,
   trackingSettingsOf,
@@ -16,8 +17,6 @@ import Chips from '../components/shared/Chips';
 import Notice from '../components/shared/Notice';
 import Screen from '../components/shared/Screen';
 import ScrollBody from '../components/shared/ScrollBody';
-import SectionTitle from '../components/shared/SectionTitle';
-import Txt from '../components/shared/Txt';
 import {useServices} from '../context/ServicesContext';
 import type {ScreenProps} from '../navigation/routes';
 import {useDevices} from '../redux/hooks';
@@ -48,24 +47,31 @@ const PhoneSetupScreen = ({navigation, route}: ScreenProps<'PhoneSetup'>) => {
         <Banner tone="neutral" icon={Clock} text={t('devices.phone.waiting')} />
       )}
       <ScrollBody>
-        <Txt>{t('devices.phone.install')}</Txt>
+        <SetupStep
+          number={1}
+          title={t('devices.phone.choose')}
+          body={t('devices.phone.install')}
+        />
         <Chips
-          wrap
           label={t('devices.phone.app')}
           choices={TRACKING_APPS}
           value={app}
           onChange={setApp}
         />
-        <SectionTitle title={t('devices.phone.enter')}>
-          <Txt variant="detail" color="muted">
-            {t('devices.phone.copy')}
-          </Txt>
-        </SectionTitle>
+        <SetupStep
+          number={2}
+          title={t('devices.phone.enter')}
+          body={t('devices.phone.copy')}
+        />
         <Notice tone="warning" icon={KeyRound} text={t('devices.phone.once')} />
         <TrackingSettings
           settings={trackingSettingsOf(server.url, secret)[app]}
         />
-        <Txt>{t(`devices.phone.then.${app}`)}</Txt>
+        <SetupStep
+          number={3}
+          title={t('devices.phone.start')}
+          body={t(`devices.phone.then.${app}`)}
+        />
         <Button title={t('common.done')} onPress={onDone} />
       </ScrollBody>
     </Screen>

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {palette, space} from '../../assets/theme';
 import {useServices} from '../../context/ServicesContext';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Button from '../shared/Button';
 import Card from '../shared/Card';
 import Icon from '../shared/Icon';
@@ -26,9 +27,10 @@ const PhotoCard = ({
 }: PhotoCardProps) => {
   const {t} = useTranslation();
   const {permissions} = useServices();
+  const cramped = useIsCramped();
   return (
     <Card>
-      <Row wrap gap="lg" style={styles.line}>
+      <Row gap="lg">
         <View style={styles.frame}>
           {pick.pending ? (
             <Spinner />
@@ -58,14 +60,14 @@ const PhotoCard = ({
           {(cameraStatus === 'granted' || cameraStatus === 'askable') && (
             <Button
               kind="outline"
-              icon={Camera}
+              icon={cramped ? undefined : Camera}
               title={t('camels.photo.take')}
               onPress={() => pick.run('camera')}
             />
           )}
           <Button
             kind="outline"
-            icon={Images}
+            icon={cramped ? undefined : Images}
             title={t('camels.photo.choose')}
             onPress={() => pick.run('gallery')}
           />
@@ -87,7 +89,6 @@ const PhotoCard = ({
 };
 
 const styles = StyleSheet.create({
-  line: {justifyContent: 'center', rowGap: space.lg},
   frame: {
     width: SIDE_DP,
     height: SIDE_DP,
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.sand,
   },
   corner: {position: 'absolute', bottom: -space.sm, end: -space.sm},
-  sources: {flexGrow: 1, flexBasis: 160, gap: space.sm},
+  sources: {flex: 1, gap: space.sm},
 });
 
 export default PhotoCard;

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {renameDevice} from '../../redux/actions/devices';
 import {useAppDispatch} from '../../redux/hooks';
+import {useIsCramped} from '../../utils/useIsCramped';
 import {useSeenText} from '../devices/useSeenText';
 import FieldSheet from '../shared/FieldSheet';
 import IconButton from '../shared/IconButton';
@@ -21,17 +22,19 @@ const DeviceFrame = ({device, children}: DeviceFrameProps) => {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const seen = useSeenText(device);
+  const cramped = useIsCramped();
   const [renaming, setRenaming] = useState(false);
   const {id, type, batteryPct} = device;
+  const about = format.facts(
+    t(`devices.types.${type}`),
+    batteryPct !== null && format.percent(batteryPct),
+  );
 
   return (
     <Screen
       title={device.displayName}
-      subtitle={format.facts(
-        t(`devices.types.${type}`),
-        batteryPct !== null && format.percent(batteryPct),
-        seen,
-      )}
+      // On its own line where it could wrap, or each tick might move the controls.
+      subtitle={`${about}${cramped ? '\n' : ' · '}${seen}`}
       actions={
         <IconButton
           icon={Pencil}

@@ -44,11 +44,14 @@ const SettingsCard = ({device, latest}: SettingsCardProps) => {
     <Card style={styles.card}>
       <SectionTitle title={t('devices.settings.title')}>
         {confirmed ? (
-          <Pill
-            tone="good"
-            icon={Check}
-            text={t('devices.commands.status.acked')}
-          />
+          // One that was never heard from holds its factory settings, but has not said so.
+          device.lastSeenAt && (
+            <Pill
+              tone="good"
+              icon={Check}
+              text={t('devices.commands.status.acked')}
+            />
+          )
         ) : carrier ? (
           <CommandPill command={carrier} />
         ) : (

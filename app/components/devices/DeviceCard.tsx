@@ -1,5 +1,6 @@
 import {isBatteryLow, type Device} from '@midmar/core';
 import {useNavigation} from '@react-navigation/native';
+import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import {memo} from 'react';
@@ -19,6 +20,8 @@ import {useWearerText} from './useWearerText';
 interface DeviceCardProps {
   device: Device;
 }
+
+const FULL_PCT = 75;
 
 const DeviceCard = ({device}: DeviceCardProps) => {
   const {t} = useTranslation();
@@ -41,7 +44,13 @@ const DeviceCard = ({device}: DeviceCardProps) => {
             {batteryPct !== null && (
               <Pill
                 tone={low ? 'warning' : 'good'}
-                icon={low ? BatteryLow : BatteryMedium}
+                icon={
+                  low
+                    ? BatteryLow
+                    : batteryPct < FULL_PCT
+                      ? BatteryMedium
+                      : BatteryFull
+                }
                 text={format.percent(batteryPct)}
               />
             )}

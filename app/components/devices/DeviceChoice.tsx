@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
+import Icon from '../shared/Icon';
 import ListRow from '../shared/ListRow';
-import Pill from '../shared/Pill';
 import Row from '../shared/Row';
 import Touchable from '../shared/Touchable';
 import DeviceBadge from './DeviceBadge';
@@ -29,12 +29,10 @@ const DeviceChoice = ({device, fitted, onPress}: DeviceChoiceProps) => {
           <ListRow
             title={displayName}
             detail={format.facts(
-              !fitted && wearer,
+              fitted ? t('devices.swap.fitted') : wearer,
               batteryPct !== null && format.percent(batteryPct),
             )}>
-            {fitted && (
-              <Pill tone="good" icon={Check} text={t('devices.swap.fitted')} />
-            )}
+            {fitted && <Icon icon={Check} />}
           </ListRow>
         </View>
       </Row>

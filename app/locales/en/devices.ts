@@ -42,16 +42,18 @@ export default {
   phone: {
     title: 'Set up the phone',
     once: 'The secret is shown only now. You can make a new one on the device’s page.',
+    choose: 'Choose a tracking app',
     install:
       'Install one of these apps on the phone that the camel will carry. Allow it location at all times, and exempt it from battery saving.',
     app: 'Tracking app',
     enter: 'Enter these settings',
     copy: 'Press and hold a value to copy it.',
+    start: 'Start tracking',
     then: {
-      traccar: 'Then turn on Continuous tracking.',
+      traccar: 'Turn on Continuous tracking.',
       osmand:
-        'They are under the Trip recording plugin, Online tracking, on Android. It sends only while it records a trip.',
-      gpsLogger: 'Then press Start Logging. GPSLogger is for Android.',
+        'Record a trip: OsmAnd sends only then. The settings are under the Trip recording plugin, Online tracking, on Android.',
+      gpsLogger: 'Press Start Logging. GPSLogger is for Android.',
     },
     waiting: 'Waiting for the phone to report',
     heard: 'The phone is reporting',
@@ -71,7 +73,6 @@ export default {
     change: 'Change',
     fit: 'Fit to a camel',
     fitBody: 'Its positions count for the camel that wears it.',
-    serial: 'Serial {{serial}}',
     remove: 'Remove device',
     removeTitle: 'Remove {{name}}?',
     removeBody:
