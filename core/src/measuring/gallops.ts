@@ -17,7 +17,6 @@ export interface Gallop {
   endedAt: number;
   /** False if the camel was already running when its fixes began or resumed. */
   breakSeen: boolean;
-  fixes: Fix[];
 }
 
 /** A device that never reports movement may have its speed stuck at zero. */
@@ -62,6 +61,6 @@ export const gallopsOf = (fixes: readonly Fix[]): Gallop[] => {
       (before !== undefined && start.t - before.t <= LONGEST_GAP_MS);
     const breakSeen = seenSlow && next.t - start.t <= GAP_MS;
     const brokeAt = seenSlow ? breakTimeOf(plausible, first) : start.t;
-    return [{brokeAt, endedAt, breakSeen, fixes: spell}];
+    return [{brokeAt, endedAt, breakSeen}];
   });
 };

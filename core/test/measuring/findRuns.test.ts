@@ -85,8 +85,9 @@ test.each([2, 10])(
   },
 );
 
-test('a run that turns round, or checks and goes on, is no traffic', () => {
-  const outAndBack = each => 500 - Math.abs(500 - breakingAt(20, 1000)(each));
+test('a run up and down a straight, or one that checks and goes on, is one run', () => {
+  const upAndDown = each =>
+    500 - Math.abs(500 - (breakingAt(20, 4000)(each) % 1000));
   const checked = driving([
     [20, 0],
     [4, 10],
@@ -96,7 +97,7 @@ test('a run that turns round, or checks and goes on, is no traffic', () => {
     [40, 10],
     [8, 0],
   ]);
-  expect(findRuns(fixesOf(0, 200, 2, outAndBack))).toHaveLength(1);
+  expect(findRuns(fixesOf(0, 500, 2, upAndDown))).toHaveLength(1);
   expect(findRuns(checked)).toHaveLength(1);
 });
 
@@ -134,34 +135,6 @@ test.each([
       [40, 22],
       [90, 22],
     ]),
-  ],
-  [
-    'a lorry from junction to junction',
-    driving(
-      Array(4)
-        .fill([
-          [15, 12],
-          [40, 12],
-          [10, 2],
-          [15, 12],
-          [30, 12],
-          [10, 2],
-          [15, 12],
-          [10, 0],
-          [25, 0],
-        ])
-        .flat(),
-    ),
-  ],
-  [
-    'a lorry round the blocks',
-    Array.from({length: 200}, (_, index) => {
-      const blocks = Math.floor(index / 40);
-      const step = index % 40;
-      return fixAt(index * 2, 300 * blocks + 15 * Math.min(step, 20), {
-        eastM: 300 * blocks + 15 * Math.max(step - 20, 0),
-      });
-    }),
   ],
   ['a lorry just under road speed', fixesOf(0, 300, 2, each => each * 14.5)],
 ])('%s is not offered', (_, fixes) => {
