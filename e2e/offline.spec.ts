@@ -119,6 +119,7 @@ test('a refused edit is kept with its reason, blocks nothing, and is warned of a
   await expectAccessible(page);
   await snap(page, 'unsent-changes');
   await button(page, 'Discard').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
   await expect(shown(page, 'All sent')).toBeVisible();
 });
 

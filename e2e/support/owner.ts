@@ -1,4 +1,3 @@
-import {setTimeout} from 'node:timers/promises';
 import type {
   Fix,
   HardwareType,
@@ -62,10 +61,7 @@ export const signUpOwner = async (server: Server, language: Language) => {
           secret,
           type,
           locate,
-          clock: {
-            now: server.now,
-            sleep: (ms, signal) => setTimeout(ms, undefined, {signal}),
-          },
+          clock: {now: server.now},
         });
         simulated.push(device);
         return device.start();

@@ -6,6 +6,7 @@ import FoundRunsSection from '../foundRuns/FoundRunsSection';
 import ScrollBody from '../shared/ScrollBody';
 import SectionTitle from '../shared/SectionTitle';
 import FormSection from './FormSection';
+import IdentitySection from './IdentitySection';
 import NoteCard from './NoteCard';
 import ProfileCard from './ProfileCard';
 import WornDevice from './WornDevice';
