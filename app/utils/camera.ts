@@ -10,6 +10,10 @@ interface CameraOptions {
   marginM?: number;
 }
 
+/** The length of a degree east, in degrees north. */
+export const eastScaleAt = (lat: number): number =>
+  Math.cos((lat * Math.PI) / 180);
+
 /** The camera that shows all the points, or null for none. Memoise it: the map moves for each new one. */
 export const cameraAround = (
   points: readonly LatLng[],
@@ -27,7 +31,7 @@ export const cameraAround = (
   const [south, north] = edgesOf('lat', METRES_PER_DEGREE);
   const [west, east] = edgesOf(
     'lng',
-    METRES_PER_DEGREE * Math.cos((south * Math.PI) / 180),
+    METRES_PER_DEGREE * eastScaleAt(south),
   );
   return {
     southWest: {lat: south, lng: west},

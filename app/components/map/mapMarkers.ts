@@ -1,6 +1,8 @@
-import {metresBetween} from '@midmar/core';
+import {METRES_PER_DEGREE} from '@midmar/core';
+import type {TFunction} from 'i18next';
 import {laneColor, palette} from '../../assets/theme';
 import type {LatLng, MapLine, MapMarker} from '../../services/map';
+import {eastScaleAt} from '../../utils/camera';
 import {initialOf} from '../../utils/useCamelWords';
 import type {Whereabouts} from './whereabouts';
 
@@ -18,13 +20,17 @@ export const huddlesOf = (
   camels: readonly Whereabouts[],
   metresPerDp: number,
 ): Huddle[] => {
+  const reachDeg = (MARKER_DP * metresPerDp) / METRES_PER_DEGREE;
   const huddles: Huddle[] = [];
   for (const camel of camels) {
     const position = camel.fix?.position;
     if (position) {
+      // Measured flat, as the map is drawn: a haversine for each pair is slow in a large stable.
+      const eastScale = eastScaleAt(position.lat);
       const near = huddles.find(
-        huddle =>
-          metresBetween(huddle.position, position) < MARKER_DP * metresPerDp,
+        ({position: {lat, lng}}) =>
+          (lat - position.lat) ** 2 + ((lng - position.lng) * eastScale) ** 2 <
+          reachDeg ** 2,
       );
       if (near) {
         near.members.push(camel);
@@ -39,7 +45,7 @@ export const huddlesOf = (
 /** One camel's initial in its colour, or the count of several. */
 export const huddleMarker = (
   {position, members}: Huddle,
-  countText: string,
+  t: TFunction,
   chosenId?: string,
 ): MapMarker => {
   const [{camel, lane}] = members;
@@ -53,7 +59,7 @@ export const huddleMarker = (
       ? {
           color: palette.ink,
           label: String(members.length),
-          accessibilityLabel: countText,
+          accessibilityLabel: t('common.camelCount', {count: members.length}),
         }
       : {
           color: laneColor(lane),

@@ -17,7 +17,8 @@ export const useStableMap = (all: Whereabouts[], you: LatLng | null) => {
   const {t} = useTranslation();
   const [{groupIds, camelId, routing = false}, setFocus] = useState<Focus>({});
   const [panned, setPanned] = useState(false);
-  const [metresPerDp, setMetresPerDp] = useState(0);
+  // Until the map knows its scale there is one marker, and not one for each camel of a large stable.
+  const [metresPerDp, setMetresPerDp] = useState(Infinity);
   const chosen = all.find(({camel}) => camel.id === camelId);
   const group =
     groupIds && all.filter(({camel}) => groupIds.includes(camel.id));
@@ -30,7 +31,7 @@ export const useStableMap = (all: Whereabouts[], you: LatLng | null) => {
     .map(huddle =>
       huddleMarker(
         huddle,
-        t('common.camelCount', {count: huddle.members.length}),
+        t,
         camelId,
       ),
     )

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {palette, radius, shadows, TOUCH_DP} from '../../assets/theme';
 import {useReducedMotion} from '../../utils/motion';
@@ -30,12 +30,10 @@ const SlidingSheet = ({
     }),
   );
 
-  useEffect(
-    () => slide.goTo(stopDp, reducedMotion),
-    [slide, stopDp, reducedMotion],
-  );
+  // At once, since a slide would lay the rows out again in each of its frames.
+  const onResize = useEffectEvent(() => slide.goTo(stopDp, true));
+  useEffect(() => onResize(), [lowered, resting, raised]);
 
-  // A drag may end at the stop where it began, and the sheet must still go back.
   const onSettle = useCallback(
     (next: SheetStop) => {
       slide.goTo({lowered, resting, raised}[next], reducedMotion);
