@@ -9,9 +9,11 @@ import {
 import {partition} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
 import {exchangeCommands} from '../commands/exchange-commands.ts';
+import {together} from '../database/together.ts';
 import {appendFixes} from '../fix-log/fix-log.ts';
-import {advanceRounds, roundsOf} from '../live/advance-rounds.ts';
+import {advanceRounds} from '../live/advance-rounds.ts';
 import {finishRound} from '../live/finish-round.ts';
+import {roundsOf} from '../live/started-round.ts';
 import type {Announcement} from '../push/announcer.ts';
 import {
   admitReport,
@@ -87,8 +89,8 @@ const admit = (
   return reply;
 };
 
-const logFixes = async (manager: EntityManager, intakes: Intake[]) => {
-  const fresh = await appendFixes(
+const logFixes = (manager: EntityManager, intakes: Intake[]) =>
+  appendFixes(
     manager,
     intakes.map(({sender: {device, sourceId}, fixes}) => ({
       deviceId: device.id,
@@ -97,11 +99,6 @@ const logFixes = async (manager: EntityManager, intakes: Intake[]) => {
       fixes: inTimeOrder(fixes),
     })),
   );
-  const devices = intakes.map(({sender}) => sender.device);
-  devices.forEach(device => notePosition(device, fresh.get(device.id) ?? []));
-  await saveStatuses(manager, devices);
-  return fresh;
-};
 
 const deliverCommands = async (
   manager: EntityManager,
@@ -146,7 +143,13 @@ export const takeReports = async (
     events.push(await finishRound(manager, round, now));
   }
   const fresh = await logFixes(manager, intakes);
-  events.push(...(await advanceRounds(manager, running, fresh, now)));
+  const devices = intakes.map(({sender}) => sender.device);
+  devices.forEach(device => notePosition(device, fresh.get(device.id) ?? []));
+  const [, endings] = await together(
+    saveStatuses(manager, devices),
+    advanceRounds(manager, running, fresh, now),
+  );
+  events.push(...endings);
   await deliverCommands(manager, intakes, now);
   return {outcomes, events};
 };

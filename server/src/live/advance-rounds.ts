@@ -1,12 +1,12 @@
 import {advanceRun, remeasureRun, type Fix} from '@midmar/core';
-import {uniq} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
+import {together} from '../database/together.ts';
 import {wake} from '../platform/wakeups.ts';
 import type {Announcement} from '../push/announcer.ts';
 import {awaitsNothing, loadLog, type Entry} from './entries.ts';
 import {finishIfDone} from './finish-round.ts';
 import {saveRuns, type RunChange} from './save-runs.ts';
-import {nudgeOf, type StartedRound} from './started-round.ts';
+import {nudgeOf, roundsOf, type StartedRound} from './started-round.ts';
 
 /** A camel in a locked live round. Those of one round share one `round` object. */
 export interface Runner {
@@ -15,9 +15,6 @@ export interface Runner {
 }
 
 type HeardRunner = Runner & {fixes: Fix[]};
-
-export const roundsOf = (runners: Runner[]): StartedRound[] =>
-  uniq(runners.map(({round}) => round));
 
 const remeasure = async (manager: EntityManager, late: HeardRunner[]) => {
   const changes: RunChange[] = [];
@@ -63,11 +60,8 @@ export const advanceRounds = async (
   }
   changes.push(...(await remeasure(manager, late)));
   changes.forEach(change => capLastHeard(change, now));
-  await saveRuns(manager, changes);
-  await wake(
-    manager,
-    roundsOf(changes).map(round => nudgeOf('feed', round)),
-  );
+  const nudges = roundsOf(changes).map(round => nudgeOf('feed', round));
+  await together(saveRuns(manager, changes), wake(manager, nudges));
   const events: Announcement[] = [];
   for (const round of roundsOf(changes.filter(endsItsWait))) {
     events.push(...(await finishIfDone(manager, round, now)));

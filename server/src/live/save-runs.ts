@@ -1,10 +1,9 @@
 import {trailLengthOf, type RunUpdate} from '@midmar/core';
-import {uniq} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
 import {queryPrepared} from '../database/query-prepared.ts';
 import {timestampOf} from '../fix-log/epoch-sql.ts';
 import type {Entry} from './entries.ts';
-import type {StartedRound} from './started-round.ts';
+import {roundsOf, type StartedRound} from './started-round.ts';
 
 export interface RunChange {
   round: StartedRound;
@@ -78,7 +77,7 @@ export const saveRuns = async (
       ...point,
     })),
   );
-  const counters = uniq(changes.map(({round}) => round)).map(round => ({
+  const counters = roundsOf(changes).map(round => ({
     id: round.id,
     lastSeq: round.lastSeq,
     version: ++round.version,

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import type {EntityManager} from 'typeorm';
 import {epochMsOf} from '../fix-log/epoch-sql.ts';
 import type {Wakeup} from '../platform/wakeups.ts';
@@ -35,6 +36,9 @@ export const lockLiveRound = async (
   );
   return round;
 };
+
+export const roundsOf = (runners: {round: StartedRound}[]): StartedRound[] =>
+  uniq(runners.map(({round}) => round));
 
 export const nudgeOf = (
   subject: 'feed' | 'round',

@@ -1,0 +1,10 @@
+/**
+ * For work in one transaction whose statements need not wait for each other's answers.
+ * It lets all of it end before it fails, or a statement could follow the rollback.
+ */
+export const together = async <Work extends Promise<unknown>[]>(
+  ...work: Work
+) => {
+  await Promise.allSettled(work);
+  return Promise.all(work);
+};
