@@ -191,6 +191,11 @@ test('35 camels with dropouts run to the end', async ({
       /^35.*signal lost/,
     );
   }).toPass({intervals: [100]});
+  await button(page, 'End round').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /The trackers on \d+ camels are behind/,
+  );
+  await button(page, 'Keep racing').click();
 
   dropouts.forEach(device => device.regainCoverage());
 

@@ -8,6 +8,7 @@ import RoundSwitch from '../components/raceResults/RoundSwitch';
 import ShareSheet from '../components/raceResults/ShareSheet';
 import IconButton from '../components/shared/IconButton';
 import Screen from '../components/shared/Screen';
+import ScrollBody from '../components/shared/ScrollBody';
 import Unloaded from '../components/shared/Unloaded';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
@@ -44,12 +45,14 @@ const RaceResultsScreen = ({navigation, route}: ScreenProps<'RaceResults'>) => {
     return round && round.status !== 'finished' ? (
       <NoResultsYet round={round} />
     ) : (
-      <Unloaded
-        // A round is known to have finished a moment before its results arrive.
-        loading={read.loading || (round !== undefined && !read.failure)}
-        failure={read.failure}
-        onRetry={read.refetch}
-      />
+      <ScrollBody>
+        <Unloaded
+          // A round is known to have finished a moment before its results arrive.
+          loading={read.loading || (round !== undefined && !read.failure)}
+          failure={read.failure}
+          onRetry={read.refetch}
+        />
+      </ScrollBody>
     );
   };
 

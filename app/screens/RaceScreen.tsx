@@ -6,6 +6,7 @@ import RaceAction from '../components/race/RaceAction';
 import RoundList from '../components/race/RoundList';
 import IconButton from '../components/shared/IconButton';
 import Screen from '../components/shared/Screen';
+import ScrollBody from '../components/shared/ScrollBody';
 import Unloaded from '../components/shared/Unloaded';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
@@ -37,7 +38,9 @@ const RaceScreen = ({navigation, route}: ScreenProps<'Race'>) => {
   if (!race) {
     return (
       <Screen title={t('races.title')}>
-        <Unloaded loading={loading} failure={failure} onRetry={refetch} />
+        <ScrollBody>
+          <Unloaded loading={loading} failure={failure} onRetry={refetch} />
+        </ScrollBody>
       </Screen>
     );
   }

@@ -34,15 +34,17 @@ const RacesScreen = () => {
         title={t('training.quickRun.title')}
         onPress={() => navigation.navigate('QuickRun', {})}
       />
-      <Segmented
-        label={t('races.filter')}
-        choices={[undefined, ...raceKindSchema.options].map(value => ({
-          value,
-          label: t(value ? `races.kinds.${value}` : 'common.all'),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
+      {(kind || races.data.length > 0) && (
+        <Segmented
+          label={t('races.filter')}
+          choices={[undefined, ...raceKindSchema.options].map(value => ({
+            value,
+            label: t(value ? `races.kinds.${value}` : 'common.all'),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
     </View>
   );
 

@@ -6,6 +6,7 @@ import {recordingOf} from '../components/replay/recording';
 import ReplayPlayer from '../components/replay/ReplayPlayer';
 import EmptyState from '../components/shared/EmptyState';
 import Screen from '../components/shared/Screen';
+import ScrollBody from '../components/shared/ScrollBody';
 import {useFormat} from '../context/FormatContext';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppSelector, useMissingCamels, useRoundFeed} from '../redux/hooks';
@@ -34,15 +35,17 @@ const ReplayScreen = ({route}: ScreenProps<'Replay'>) => {
   const unfinished = feed.status !== null && feed.status !== 'finished';
   return (
     <Screen {...header}>
-      {recording || unfinished ? (
-        <EmptyState
-          icon={RouteOff}
-          title={t('live.replay.empty')}
-          body={t(`live.replay.${unfinished ? 'notFinished' : 'noPoints'}`)}
-        />
-      ) : (
-        <UnloadedFeed roundId={roundId} failure={feed.failure} />
-      )}
+      <ScrollBody>
+        {recording || unfinished ? (
+          <EmptyState
+            icon={RouteOff}
+            title={t('live.replay.empty')}
+            body={t(`live.replay.${unfinished ? 'notFinished' : 'noPoints'}`)}
+          />
+        ) : (
+          <UnloadedFeed roundId={roundId} failure={feed.failure} />
+        )}
+      </ScrollBody>
     </Screen>
   );
 };

@@ -29,10 +29,7 @@ export const cameraAround = (
     return [low - margin, high + margin] as const;
   };
   const [south, north] = edgesOf('lat', METRES_PER_DEGREE);
-  const [west, east] = edgesOf(
-    'lng',
-    METRES_PER_DEGREE * eastScaleAt(south),
-  );
+  const [west, east] = edgesOf('lng', METRES_PER_DEGREE * eastScaleAt(south));
   return {
     southWest: {lat: south, lng: west},
     northEast: {lat: north, lng: east},

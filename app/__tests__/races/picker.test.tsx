@@ -39,4 +39,7 @@ test('a full round says so, and takes another camel only when one leaves', async
   fireEvent.press(camel(/Sabha/));
   fireEvent.press(camel(/Wadha/));
   expect(camel(/Wadha/)).toBeChecked();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Clear all'}));
+  expect(screen.getByText(/· 0 camels$/)).toBeVisible();
 });

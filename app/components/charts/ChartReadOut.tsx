@@ -50,10 +50,14 @@ const ChartReadOut = ({series, x, y, readX}: ChartReadOutProps) => {
           {series.map(({id, name, color}, index) => (
             <Row key={id} gap="xs" style={styles.entry}>
               <View style={[styles.swatch, {backgroundColor: color}]} />
-              <Txt variant="caption" numberOfLines={1} style={styles.name}>
+              <Txt
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.name}>
                 {name}
               </Txt>
-              <Txt variant="caption" weight="bold" maxFontSizeMultiplier={1.3}>
+              <Txt variant="caption" weight="bold" maxFontSizeMultiplier={1.15}>
                 {values[index]}
               </Txt>
             </Row>

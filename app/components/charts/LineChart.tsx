@@ -8,7 +8,6 @@ import ChartReadOut from './ChartReadOut';
 import {
   PLOT_HEIGHT_DP,
   plotOf,
-  X_LABEL_DP,
   Y_LABEL_DP,
   type ChartSeries,
   type XAxis,
@@ -88,7 +87,10 @@ const LineChart = ({label, series, x, y, dots = false}: LineChartProps) => {
                 key={tick}
                 style={[
                   styles.xLabel,
-                  {start: plot.xDp(tick) - X_LABEL_DP / 2},
+                  {
+                    start: plot.xDp(tick) - plot.xLabelDp / 2,
+                    width: plot.xLabelDp,
+                  },
                 ]}>
                 {tickLabel(x.format(tick))}
               </View>
@@ -110,7 +112,7 @@ const styles = StyleSheet.create({
   },
   yLabel: {height: Y_LABEL_DP, justifyContent: 'center'},
   plot: {flex: 1, height: PLOT_HEIGHT_DP + space.lg},
-  xLabel: {position: 'absolute', bottom: 0, width: X_LABEL_DP},
+  xLabel: {position: 'absolute', bottom: 0},
 });
 
 export default LineChart;

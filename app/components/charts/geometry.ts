@@ -35,6 +35,8 @@ export interface YAxis extends ChartAxis {
 
 export const PLOT_HEIGHT_DP = 156;
 export const X_LABEL_DP = 56;
+/** Given ticks are labelled in words, as long as `28 أغسطس`. */
+const WORDED_LABEL_DP = 72;
 export const Y_LABEL_DP = 24;
 const INSET_DP = {start: 8, end: 18};
 const Y_TICKS = 3;
@@ -58,10 +60,14 @@ const yDomainOf = (values: number[], axis: YAxis): Domain => {
 };
 
 /** Keeps the last, and going back each one that has room for its label. */
-const spacedOut = (values: readonly number[], dpOf: (x: number) => number) =>
+const spacedOut = (
+  values: readonly number[],
+  dpOf: (x: number) => number,
+  labelDp: number,
+) =>
   values.reduceRight<number[]>(
     (kept, value) =>
-      kept[0] === undefined || dpOf(kept[0]) - dpOf(value) >= X_LABEL_DP
+      kept[0] === undefined || dpOf(kept[0]) - dpOf(value) >= labelDp
         ? [value, ...kept]
         : kept,
     [],
@@ -81,11 +87,13 @@ export const plotOf = (
   const yDomain = yDomainOf(ys, y);
   const xDp = scale(xDomain, [INSET_DP.start, widthDp - INSET_DP.end]);
   const xTickCount = Math.floor(widthDp / X_LABEL_DP) - 1;
+  const xLabelDp = x.ticks ? WORDED_LABEL_DP : X_LABEL_DP;
   return {
     widthDp,
+    xLabelDp,
     xDp,
     yDp: scale(yDomain, [PLOT_HEIGHT_DP - Y_LABEL_DP / 2, Y_LABEL_DP / 2]),
-    xTicks: spacedOut(x.ticks ?? ticks(...xDomain, xTickCount), xDp),
+    xTicks: spacedOut(x.ticks ?? ticks(...xDomain, xTickCount), xDp, xLabelDp),
     yTicks: ticks(...yDomain, Y_TICKS),
     /** The x of the point that is nearest to a touch. */
     xNear: (touchDp: number) =>

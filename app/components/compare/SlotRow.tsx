@@ -16,6 +16,13 @@ interface SlotRowProps {
   onRemove: () => void;
 }
 
+const ORIGIN = {
+  variant: 'caption',
+  color: 'muted',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.2,
+} as const;
+
 const SlotRow = ({slot: {run, read, ...slot}, onRemove}: SlotRowProps) => {
   const {t} = useTranslation();
   const format = useFormat();
@@ -30,13 +37,20 @@ const SlotRow = ({slot: {run, read, ...slot}, onRemove}: SlotRowProps) => {
           {run && <RunPills run={run} />}
         </Row>
         {run ? (
-          <Txt variant="caption" color="muted">
-            {format.facts(
-              run.roundName,
-              `${format.date(run.startedAt)} ${format.time(run.startedAt)}`,
-              format.roundDistance(run.roundDistanceM),
-            )}
-          </Txt>
+          <>
+            <Txt {...ORIGIN}>
+              {format.facts(
+                format.roundDistance(run.roundDistanceM),
+                run.roundName,
+              )}
+            </Txt>
+            <Txt {...ORIGIN}>
+              {format.facts(
+                format.date(run.startedAt),
+                format.time(run.startedAt),
+              )}
+            </Txt>
+          </>
         ) : (
           <Unloaded
             compact

@@ -16,6 +16,8 @@ interface SplitTableProps {
 }
 
 const COLUMN_DP = 62;
+/** Larger text would leave a small phone no room for four times. */
+const WIDEST_SCALE = 1.2;
 const MARGINS_DP = 4 * space.lg;
 
 const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
@@ -23,10 +25,10 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
   const format = useFormat();
   const {nameOf} = useStretchWords();
   const {width, fontScale} = useWindowDimensions();
+  const columnDp = COLUMN_DP * Math.min(fontScale, WIDEST_SCALE);
   // Without room for a column of its own, a row's name goes above its times.
-  const stacked =
-    (contenders.length + 1) * COLUMN_DP * fontScale > width - MARGINS_DP;
-  const nameStyle = {width: stacked ? '100%' : COLUMN_DP * fontScale} as const;
+  const stacked = (contenders.length + 1) * columnDp > width - MARGINS_DP;
+  const nameStyle = {width: stacked ? '100%' : columnDp} as const;
 
   const rowOf = (
     name: string,
@@ -35,7 +37,10 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
   ) => (
     <View key={name} role="row" style={[styles.row, styles.ruled]}>
       <View role="rowheader" style={[styles.name, nameStyle]}>
-        <Txt variant="detail" color="muted">
+        <Txt
+          variant="detail"
+          color="muted"
+          maxFontSizeMultiplier={WIDEST_SCALE}>
           {name}
         </Txt>
       </View>
@@ -50,7 +55,7 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
             variant={stacked ? 'caption' : 'detail'}
             weight="bold"
             color={behindS === null ? 'muted' : 'ink'}
-            maxFontSizeMultiplier={1.2}>
+            maxFontSizeMultiplier={WIDEST_SCALE}>
             {estimated && '≈'}
             {write(timeS)}
           </Txt>
@@ -58,7 +63,7 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
             <Txt
               variant="caption"
               color={behindS ? 'muted' : 'tealInk'}
-              maxFontSizeMultiplier={1.2}>
+              maxFontSizeMultiplier={WIDEST_SCALE}>
               {behindS
                 ? t('results.behind', {time: format.tenths(behindS)})
                 : t('results.splits.best')}
@@ -85,7 +90,7 @@ const SplitTable = ({contenders, stretches, total}: SplitTableProps) => {
               <Txt
                 variant="caption"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}>
+                maxFontSizeMultiplier={WIDEST_SCALE}>
                 {camelName}
               </Txt>
             </View>
@@ -115,6 +120,7 @@ const styles = StyleSheet.create({
     minWidth: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    marginHorizontal: 1,
     paddingVertical: 2,
     borderRadius: radius.control,
   },

@@ -19,6 +19,8 @@ interface CamelSwitcherProps {
   onSwitch: (lane: number) => void;
 }
 
+const SHORT_NAME = 12;
+
 /** Steps through the field by lane, which does not change under the driver's thumb as places do. */
 const CamelSwitcher = ({
   runner,
@@ -46,7 +48,7 @@ const CamelSwitcher = ({
         <Row style={[styles.centred, styles.camel]}>
           <LaneBadge lane={lane} label={place} size={36} />
           <Txt
-            variant="figure"
+            variant={name.length > SHORT_NAME ? 'heading' : 'figure'}
             role="heading"
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}

@@ -11,6 +11,7 @@ import Notice from '../shared/Notice';
 import Sheet from '../shared/Sheet';
 import SubmitButton from '../shared/SubmitButton';
 import Txt from '../shared/Txt';
+import {namesOrCount} from './wording';
 
 interface EndSheetProps {
   roundId: string;
@@ -42,7 +43,7 @@ const EndSheet = ({roundId, behind, waiting, onClose}: EndSheetProps) => {
           tone="warning"
           text={t('live.end.behind', {
             count: behind.length,
-            camels: format.list(behind),
+            camels: namesOrCount(behind, t, format),
           })}
         />
       )}

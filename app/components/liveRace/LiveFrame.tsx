@@ -11,6 +11,7 @@ import {useIsCramped} from '../../utils/useIsCramped';
 import Banner from '../shared/Banner';
 import EmptyState from '../shared/EmptyState';
 import Screen from '../shared/Screen';
+import ScrollBody from '../shared/ScrollBody';
 import LiveRound from './LiveRound';
 import RunningClock from './RunningClock';
 import UnloadedFeed from './UnloadedFeed';
@@ -45,15 +46,17 @@ const LiveFrame = ({raceId, roundId, round, feed}: LiveFrameProps) => {
   if (!round || !moment || round.status === 'finished') {
     return (
       <Screen {...header}>
-        {feed.status === 'draft' && round ? (
-          <EmptyState
-            icon={Flag}
-            title={t('live.notStarted.title')}
-            body={t('live.notStarted.body')}
-          />
-        ) : (
-          <UnloadedFeed roundId={roundId} failure={feed.failure} />
-        )}
+        <ScrollBody>
+          {feed.status === 'draft' && round ? (
+            <EmptyState
+              icon={Flag}
+              title={t('live.notStarted.title')}
+              body={t('live.notStarted.body')}
+            />
+          ) : (
+            <UnloadedFeed roundId={roundId} failure={feed.failure} />
+          )}
+        </ScrollBody>
       </Screen>
     );
   }

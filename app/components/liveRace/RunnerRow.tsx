@@ -41,7 +41,7 @@ const RunnerRow = ({
         <Row gap="md">
           <LaneBadge lane={lane} label={place} />
           <View style={styles.words}>
-            <Row wrap style={styles.title}>
+            <Row wrap={cramped} style={styles.title}>
               <Txt variant="heading" numberOfLines={1} style={styles.name}>
                 {name}
               </Txt>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   picked: {backgroundColor: palette.tealTint},
   words: {flex: 1},
   title: {rowGap: 0},
-  name: {maxWidth: '100%'},
+  name: {flexShrink: 1, maxWidth: '100%'},
   headline: {alignItems: 'flex-end'},
   figure: {marginBottom: -space.xs},
 });

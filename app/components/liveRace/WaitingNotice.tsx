@@ -7,6 +7,7 @@ import {useServerNow} from '../../utils/useServerNow';
 import Icon from '../shared/Icon';
 import Row from '../shared/Row';
 import Txt from '../shared/Txt';
+import {namesOrCount} from './wording';
 
 interface WaitingNoticeProps {
   names: string[];
@@ -37,7 +38,7 @@ const WaitingNotice = ({names, deadlineAt}: WaitingNoticeProps) => {
           </Txt>
         </Row>
         <Txt {...WORDS} aria-live="polite" numberOfLines={2}>
-          {t('live.waiting.camels', {camels: format.list(names)})}
+          {t('live.waiting.camels', {camels: namesOrCount(names, t, format)})}
         </Txt>
       </View>
     </Row>

@@ -43,6 +43,18 @@ export const gapOf = (
     : null;
 };
 
+const MOST_NAMED = 3;
+
+/** `Sabha, Wadha`, or `32 camels` when a whole field is out of coverage. */
+export const namesOrCount = (
+  names: string[],
+  t: TFunction,
+  format: Format,
+): string =>
+  names.length > MOST_NAMED
+    ? t('common.camelCount', {count: names.length})
+    : format.list(names);
+
 /** Whole words and ungrouped digits, which any speech engine reads right. */
 export const spokenSplitOf = (
   split: Split,

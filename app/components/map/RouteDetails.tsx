@@ -36,10 +36,10 @@ const RouteDetails = ({distanceM, own}: RouteDetailsProps) => {
   return (
     <>
       <Row spread wrap>
-        <Txt variant="title">
+        <Txt variant="title" maxFontSizeMultiplier={1.2}>
           {format.facts(format.roughDistance(distanceM), etaOf(travel))}
         </Txt>
-        <Txt variant="detail" color="muted">
+        <Txt variant="detail" color="muted" maxFontSizeMultiplier={1.2}>
           {t('map.route.approximate')}
         </Txt>
       </Row>

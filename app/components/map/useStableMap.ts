@@ -28,13 +28,7 @@ export const useStableMap = (all: Whereabouts[], you: LatLng | null) => {
     chosen ? [chosen] : [],
   ].flatMap(camels => huddlesOf(camels, metresPerDp));
   const markers = huddles
-    .map(huddle =>
-      huddleMarker(
-        huddle,
-        t,
-        camelId,
-      ),
-    )
+    .map(huddle => huddleMarker(huddle, t, camelId))
     .concat(you ? youMarker(you, t('map.you')) : []);
   const lines =
     routing && you && chosen?.fix ? [routeLine(you, chosen.fix.position)] : [];

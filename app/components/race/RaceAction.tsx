@@ -53,7 +53,7 @@ const RaceAction = ({raceId, round, onOpen}: RaceActionProps) => {
   };
 
   return (
-    <RoundButtonDock beside={cramped} {...buttonOf()}>
+    <RoundButtonDock beside={cramped && round !== undefined} {...buttonOf()}>
       {round && (
         <>
           <Txt
@@ -66,7 +66,11 @@ const RaceAction = ({raceId, round, onOpen}: RaceActionProps) => {
           {round.status === 'draft' ? (
             <StartNote roundId={round.id} camelIds={round.camelIds} />
           ) : (
-            <Txt variant="detail" color="muted" centered>
+            <Txt
+              variant="detail"
+              color="muted"
+              centered
+              maxFontSizeMultiplier={1.3}>
               {t(
                 round.status === 'live'
                   ? 'races.page.isLive'

@@ -9,6 +9,7 @@ import {
 import {space} from '../../assets/theme';
 import Card from '../shared/Card';
 import Dome from '../shared/Dome';
+import DomeFoot, {FOOT_DP} from './DomeFoot';
 import NoRoundsCard from './NoRoundsCard';
 import OpenRoundCard from './OpenRoundCard';
 import RoundTitle from './RoundTitle';
@@ -53,14 +54,15 @@ const RoundList = ({rounds, openId, onPress}: RoundListProps) => {
           ),
         )}
       </ScrollView>
+      <DomeFoot />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  area: {flex: 1, paddingBottom: space.xxl + space.sm},
+  area: {flex: 1},
   dome: {bottom: 0},
-  cards: {gap: space.md, padding: space.lg, paddingBottom: space.xs},
+  cards: {gap: space.md, padding: space.lg, paddingBottom: FOOT_DP},
 });
 
 export default RoundList;

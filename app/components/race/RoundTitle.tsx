@@ -2,6 +2,7 @@ import type {Round} from '@midmar/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
+import {useIsCramped} from '../../utils/useIsCramped';
 import StatusPill from '../races/StatusPill';
 import Row from '../shared/Row';
 import Txt from '../shared/Txt';
@@ -16,21 +17,24 @@ interface RoundTitleProps {
 const RoundTitle = ({round, next}: RoundTitleProps) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const cramped = useIsCramped();
+  const status = <StatusPill status={next ? 'next' : round.status} />;
   return (
     <Row>
       <View style={styles.words}>
         <Txt variant="heading">{round.name}</Txt>
-        <Row wrap>
+        <Row wrap spread={cramped}>
           <Txt variant="detail" color="muted">
             {format.facts(
               format.metres(round.distanceM),
               t('common.camelCount', {count: round.camelIds.length}),
             )}
           </Txt>
+          {cramped && status}
           <UnsentMark id={round.id} />
         </Row>
       </View>
-      <StatusPill status={next ? 'next' : round.status} />
+      {!cramped && status}
     </Row>
   );
 };

@@ -15,6 +15,7 @@ import CamelPickerList from '../shared/CamelPickerList';
 import Icon from '../shared/Icon';
 import Notice from '../shared/Notice';
 import PinnedFooter from '../shared/PinnedFooter';
+import Row from '../shared/Row';
 import Screen from '../shared/Screen';
 import Txt from '../shared/Txt';
 import {byRanking} from './byRanking';
@@ -103,7 +104,21 @@ const LineUpPicker = ({
             text={t('races.lineUp.full', {limit: MAX_CAMELS_PER_ROUND})}
           />
         )}
-        <Button title={t('common.done')} onPress={onDone} />
+        <Row>
+          {camelIds.length > 1 && (
+            <Button
+              kind="outline"
+              title={t('races.lineUp.clear')}
+              onPress={() => onChange([])}
+            />
+          )}
+          <Button
+            grow
+            kind={ordered.length > 0 ? 'primary' : 'outline'}
+            title={t('common.done')}
+            onPress={onDone}
+          />
+        </Row>
       </PinnedFooter>
       {fittingId && (
         <DeviceSwapSheet

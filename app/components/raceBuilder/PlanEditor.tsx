@@ -33,13 +33,22 @@ interface PlanEditorProps {
 const PlanEditor = ({control, children, ...header}: PlanEditorProps) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const Presets = useIsCramped() ? Chips : Segmented;
+  const cramped = useIsCramped();
   const [picking, setPicking] = useState(false);
   const distance = useController({control, name: 'distanceM'}).field;
   const {field, fieldState} = useController({control, name: 'camelIds'});
   const {value: camelIds, onChange: onCamels} = field;
   const problem = useProblemText(t('races.lineUp.title'), fieldState.error);
   const distanceM = roundDistance.safeParse(distance.value).data;
+  const presets = {
+    label: t('races.round.presets'),
+    choices: DISTANCE_PRESETS_M.map(value => ({
+      value,
+      label: format.roundDistance(value),
+    })),
+    value: distanceM,
+    onChange: distance.onChange,
+  };
 
   if (picking) {
     return (
@@ -66,15 +75,7 @@ const PlanEditor = ({control, children, ...header}: PlanEditorProps) => {
             label={t('races.round.distance')}
             inputMode="numeric"
           />
-          <Presets
-            label={t('races.round.presets')}
-            choices={DISTANCE_PRESETS_M.map(value => ({
-              value,
-              label: format.roundDistance(value),
-            }))}
-            value={distanceM}
-            onChange={distance.onChange}
-          />
+          {cramped ? <Chips wrap {...presets} /> : <Segmented {...presets} />}
         </Card>
         <Card>
           <SectionTitle title={t('races.lineUp.title')}>

@@ -4,6 +4,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {palette, radius, space} from '../../assets/theme';
+import {useIsCramped} from '../../utils/useIsCramped';
 import Icon from '../shared/Icon';
 import IconButton from '../shared/IconButton';
 import Row from '../shared/Row';
@@ -27,6 +28,7 @@ const FieldBar = ({
   onToggleOrder,
 }: FieldBarProps) => {
   const {t} = useTranslation();
+  const cramped = useIsCramped();
   const color = orderShown ? 'white' : 'tealInk';
   return (
     <Row gap="xs" style={styles.bar}>
@@ -41,15 +43,15 @@ const FieldBar = ({
         aria-expanded={orderShown}
         onPress={onToggleOrder}
         style={[styles.order, orderShown && styles.shown]}>
-        <Icon icon={ListOrdered} color={color} size={18} />
+        {!cramped && <Icon icon={ListOrdered} color={color} size={18} />}
         <Txt
           variant="detail"
           weight="semiBold"
           color={color}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={1.1}>
           {t('results.order')}
         </Txt>
-        <Txt variant="detail" color={color} maxFontSizeMultiplier={1.3}>
+        <Txt variant="detail" color={color} maxFontSizeMultiplier={1.1}>
           {t('results.position', {position: index + 1, field: fieldSize})}
         </Txt>
       </Touchable>

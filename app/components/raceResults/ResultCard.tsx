@@ -23,6 +23,9 @@ interface ResultCardProps extends SharedResult {
   ref: Ref<View>;
 }
 
+/** The picture is for other people, so it ignores this phone's text size. */
+const PRINT = {color: 'white', maxFontSizeMultiplier: 1} as const;
+
 /** The picture that is shared. Its corners are square, since chat apps paint clear ones black. */
 const ResultCard = ({race, round, finisher, ref}: ResultCardProps) => {
   const {t} = useTranslation();
@@ -34,15 +37,15 @@ const ResultCard = ({race, round, finisher, ref}: ResultCardProps) => {
     <View ref={ref} collapsable={false}>
       <Gradient colors={[palette.teal, palette.blue]} style={styles.card}>
         <View>
-          <Txt weight="bold" color="white">
+          <Txt {...PRINT} weight="bold">
             {format.facts(...new Set([race.name, round.name]))}
           </Txt>
-          <Txt variant="detail" color="white">
+          <Txt {...PRINT} variant="detail">
             {format.facts(race.track, format.date(race.date))}
           </Txt>
         </View>
         <View>
-          <Txt weight="bold" color="sandLight">
+          <Txt {...PRINT} weight="bold" color="sandLight">
             {format.facts(
               place !== null &&
                 fieldSize > 1 &&
@@ -50,18 +53,18 @@ const ResultCard = ({race, round, finisher, ref}: ResultCardProps) => {
               format.roundDistance(round.distanceM),
             )}
           </Txt>
-          <Txt variant="title" color="white" maxFontSizeMultiplier={1.15}>
+          <Txt {...PRINT} variant="title">
             {finisher.name}
           </Txt>
           <Row spread wrap>
             <View>
               {finished && (
-                <Txt variant="display" color="white" maxFontSizeMultiplier={1}>
+                <Txt {...PRINT} variant="display">
                   {format.raceTime(finisher.totalTimeS)}
                 </Txt>
               )}
               {runningTimeS !== null && (
-                <Txt variant="detail" color="white">
+                <Txt {...PRINT} variant="detail">
                   {t('results.basis.running')} {format.raceTime(runningTimeS)}
                 </Txt>
               )}
@@ -71,16 +74,16 @@ const ResultCard = ({race, round, finisher, ref}: ResultCardProps) => {
         </View>
         <RunPills run={finisher} />
         <View style={styles.figures}>
-          <RunFigures run={finisher} />
+          <RunFigures run={finisher} maxFontSizeMultiplier={1} />
         </View>
         <Row spread wrap>
           <Row>
             <Logo width={34} height={20} />
-            <Txt variant="heading" color="white">
+            <Txt {...PRINT} variant="heading">
               {t('common.appName')}
             </Txt>
           </Row>
-          <Txt variant="caption" color="white">
+          <Txt {...PRINT} variant="caption">
             {t('results.unofficial')}
           </Txt>
         </Row>

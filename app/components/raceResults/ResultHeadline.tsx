@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {space} from '../../assets/theme';
 import {useFormat} from '../../context/FormatContext';
+import {useIsCramped} from '../../utils/useIsCramped';
 import {hasData} from '../runs/run';
 import LaneBadge from '../shared/LaneBadge';
 import Row from '../shared/Row';
@@ -17,6 +19,7 @@ const SHORT_NAME = 14;
 const ResultHeadline = ({finisher}: ResultHeadlineProps) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const cramped = useIsCramped();
   const {finished, runningTimeS} = finisher;
   return (
     <Row spread wrap gap="md">
@@ -48,14 +51,17 @@ const ResultHeadline = ({finisher}: ResultHeadlineProps) => {
         </View>
       </Row>
       {hasData(finisher) && (
-        <View accessible role="group" style={styles.time}>
+        <View
+          accessible
+          role="group"
+          style={cramped ? styles.timeBelow : styles.time}>
           <Txt
             variant="figure"
             color={finished ? 'ink' : 'muted'}
             maxFontSizeMultiplier={1.3}>
             {format.raceTime(finisher.totalTimeS)}
           </Txt>
-          <Txt variant="caption" color="muted">
+          <Txt variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
             {t(finished ? 'results.totalTime' : 'results.untilEnd')}
           </Txt>
         </View>
@@ -68,6 +74,13 @@ const styles = StyleSheet.create({
   camel: {flexGrow: 1, flexShrink: 1, flexBasis: 180},
   words: {flex: 1},
   time: {alignItems: 'flex-end', marginStart: 'auto'},
+  timeBelow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
 });
 
 export default ResultHeadline;

@@ -56,7 +56,7 @@ const RoundSwitch = ({round, onSwitch}: RoundSwitchProps) => {
                 setOpen(false);
                 onSwitch(id);
               }}>
-              <StatusPill status={status} />
+              {status !== 'finished' && <StatusPill status={status} />}
             </ListRow>
           ))}
         </Sheet>

@@ -11,9 +11,10 @@ import Txt from '../shared/Txt';
 
 interface RunFiguresProps {
   run: RunSummary;
+  maxFontSizeMultiplier?: number;
 }
 
-const RunFigures = ({run}: RunFiguresProps) => {
+const RunFigures = ({run, ...text}: RunFiguresProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   const figures = [
@@ -26,8 +27,10 @@ const RunFigures = ({run}: RunFiguresProps) => {
       {figures.map(({icon, name, value}) => (
         <View key={name} accessible role="group" style={styles.figure}>
           <Icon icon={icon} />
-          <Txt weight="bold">{value}</Txt>
-          <Txt variant="detail" color="muted">
+          <Txt weight="bold" {...text}>
+            {value}
+          </Txt>
+          <Txt variant="detail" color="muted" {...text}>
             {t(`results.${name}`)}
           </Txt>
         </View>

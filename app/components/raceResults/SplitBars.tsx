@@ -13,8 +13,8 @@ interface SplitBarsProps {
   run: RunSummary;
 }
 
-const NAME_DP = 70;
-const TIME_DP = 50;
+const NAME_DP = 74;
+const TIME_DP = 52;
 /** Wider columns would leave a small phone no room for the bars. */
 const WIDEST_SCALE = 1.25;
 
@@ -48,6 +48,7 @@ const SplitBars = ({run}: SplitBarsProps) => {
             <Txt
               variant="detail"
               color="muted"
+              maxFontSizeMultiplier={WIDEST_SCALE}
               style={{minWidth: NAME_DP * scale}}>
               {nameOf(stretch)}
             </Txt>
@@ -64,7 +65,8 @@ const SplitBars = ({run}: SplitBarsProps) => {
                     weight="semiBold"
                     color="white"
                     centered
-                    numberOfLines={1}>
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={WIDEST_SCALE}>
                     {t('results.splits.best')}
                   </Txt>
                 )}
@@ -74,7 +76,8 @@ const SplitBars = ({run}: SplitBarsProps) => {
               <Txt
                 variant="detail"
                 weight="bold"
-                color={stretch.estimated ? 'muted' : 'ink'}>
+                color={stretch.estimated ? 'muted' : 'ink'}
+                maxFontSizeMultiplier={WIDEST_SCALE}>
                 {timeOf(stretch)}
               </Txt>
             </View>

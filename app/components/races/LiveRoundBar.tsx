@@ -28,10 +28,14 @@ const LiveRoundBar = () => {
       style={styles.bar}>
       <Icon icon={Radio} color="gold" size={28} />
       <View style={styles.words}>
-        <Txt variant="heading" color="white">
+        <Txt variant="heading" color="white" maxFontSizeMultiplier={1.3}>
           {t('races.liveNow')}
         </Txt>
-        <Txt variant="detail" color="white" numberOfLines={1}>
+        <Txt
+          variant="detail"
+          color="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}>
           {format.facts(name, format.metres(distanceM))}
         </Txt>
       </View>

@@ -51,9 +51,14 @@ const RunRow = ({
       <View style={styles.content}>
         <Row spread wrap style={styles.top}>
           <View style={styles.words}>
-            <Txt weight="bold">
-              {format.facts(...new Set([run.raceName, run.roundName]))}
+            <Txt weight="bold" numberOfLines={2}>
+              {run.raceName}
             </Txt>
+            {run.roundName !== run.raceName && (
+              <Txt variant="detail" weight="semiBold" numberOfLines={1}>
+                {run.roundName}
+              </Txt>
+            )}
             <Txt variant="detail" color="muted">
               {format.facts(
                 format.date(run.startedAt),

@@ -65,10 +65,7 @@ const SpeedChart = ({curves}: SpeedChartProps) => {
         y={{
           leastSpan: format.inSpeedUnit(LEAST_SPAN_MS),
           format: format.number,
-          readOut: speed =>
-            curves.length > 1
-              ? format.tenths(speed)
-              : format.speed(speed / format.inSpeedUnit(1)),
+          readOut: format.tenths,
         }}
       />
     </View>

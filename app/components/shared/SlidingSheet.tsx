@@ -1,4 +1,10 @@
-import {useCallback, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {palette, radius, shadows, TOUCH_DP} from '../../assets/theme';
 import {useReducedMotion} from '../../utils/motion';

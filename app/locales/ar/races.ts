@@ -99,6 +99,7 @@ export default {
     title: 'الهجن',
     choose: 'اختيار الهجن',
     remove: 'سحب {{name}} من الشوط',
+    clear: 'إلغاء التحديد',
     full: 'أقصى عدد للهجن في الشوط {{limit}}.',
     ranked: {
       running: 'الأسرع أولًا، حسب أفضل توقيت ركض لمسافة {{distance}}.',

@@ -77,6 +77,7 @@ export default {
     title: 'Camels',
     choose: 'Choose camels',
     remove: 'Take {{name}} out',
+    clear: 'Clear all',
     full: 'A round takes at most {{limit}} camels.',
     ranked: {
       running: 'Fastest first, by best running time at {{distance}}.',
