@@ -2,6 +2,9 @@
 const wide = matchMedia('(min-width: 760px) and (min-height: 480px)');
 wide.addEventListener('change', () => location.reload());
 
+// A phone has its fonts at hand, where a browser would first lay the text out in others.
+document.fonts.forEach(font => void font.load());
+
 void Promise.all([
   // React makes Errors as it loads. Under DevTools, one made at the top level has the whole bundle parsed again.
   import('react-dom/client'),
