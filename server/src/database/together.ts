@@ -4,7 +4,7 @@
  */
 export const together = async <Work extends Promise<unknown>[]>(
   ...work: Work
-) => {
+): Promise<{[Index in keyof Work]: Awaited<Work[Index]>}> => {
   await Promise.allSettled(work);
   return Promise.all(work);
 };
