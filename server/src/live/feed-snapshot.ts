@@ -5,6 +5,7 @@ import {
   type RunState,
 } from '@midmar/core';
 import type {EntityManager} from 'typeorm';
+import {packedRowsSql, unpackRows} from '../database/packed-rows.ts';
 import {epochMsOf} from '../fix-log/epoch-sql.ts';
 import type {RoundEntity} from '../rounds/round.entity.ts';
 import type {Pair} from './entries.ts';
@@ -38,6 +39,8 @@ export type Snapshot = Pick<
   | 'version'
 > & {lanes: Lane[]; points: PointRow[]};
 
+type SnapshotRow = Omit<Snapshot, 'points'> & {points: Buffer};
+
 const SNAPSHOT = `
   SELECT id, status, "startedAt", "endedAt", "deadlineAt", "lastSeq", version, (
     SELECT coalesce(json_agg(json_build_object(
@@ -51,9 +54,7 @@ const SNAPSHOT = `
     ) ORDER BY lane), '[]')
     FROM round_entries entry WHERE "roundId" = $1
   ) AS lanes, (
-    SELECT coalesce(json_agg(
-      ARRAY[seq, lane, "trailIndex", ${epochMsOf('t')}, lat, lng, "speedMs", "distanceM"] ORDER BY seq
-    ), '[]')
+    SELECT ${packedRowsSql(['seq', 'lane', '"trailIndex"', epochMsOf('t'), 'lat', 'lng', '"speedMs"', '"distanceM"'])}
     FROM (
       SELECT * FROM round_points WHERE "roundId" = $1 AND seq > $3
       ORDER BY seq LIMIT ${MAX_POINTS_PER_REPLY}
@@ -68,7 +69,7 @@ export const readSnapshot = async (
   id: string,
   {afterSeq, afterVersion = 0}: FeedQuery,
 ): Promise<Snapshot> => {
-  const [snapshot] = await manager.query<Snapshot[]>(SNAPSHOT, [
+  const [snapshot] = await manager.query<SnapshotRow[]>(SNAPSHOT, [
     id,
     ownerId,
     afterSeq,
@@ -77,5 +78,5 @@ export const readSnapshot = async (
   if (!snapshot) {
     throw new Refusal('not_found');
   }
-  return snapshot;
+  return {...snapshot, points: unpackRows<PointRow>(snapshot.points, 8)};
 };
