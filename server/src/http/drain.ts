@@ -20,13 +20,6 @@ export class Drain implements OnModuleDestroy, OnApplicationShutdown {
     this.fastify.addHook('onRequest', (_request, _reply, done) =>
       done(this.cutOff && unavailable()),
     );
-    this.fastify.addHook('onSend', (_request, reply, _payload, done) => {
-      if (this.cutOff) {
-        // A connection kept alive would hold up the shutdown.
-        reply.header('connection', 'close');
-      }
-      done();
-    });
   }
 
   onModuleDestroy(): void {
