@@ -27,6 +27,7 @@ export const buildServer = async () => {
     entry: [
       '--enable-source-maps',
       '--max-old-space-size=1024',
+      '--max-semi-space-size=32',
       join(folder, 'main.js'),
     ],
     remove: () => rm(folder, {recursive: true}),
