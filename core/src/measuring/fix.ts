@@ -12,9 +12,18 @@ export interface Fix extends Place {
   speedMs?: number;
 }
 
+/** The log gives them so, and looking is much quicker than sorting. */
+const isInTimeOrder = (fixes: readonly Fix[]) =>
+  fixes.every(
+    (fix, index) => index === 0 || (fixes[index - 1] as Fix).t < fix.t,
+  );
+
 /** Oldest first, one fix for each moment. Which one does not depend on the order given. */
-export const inTimeOrder = (fixes: readonly Fix[]): Fix[] =>
-  [...fixes]
+export const inTimeOrder = (fixes: readonly Fix[]): Fix[] => {
+  if (isInTimeOrder(fixes)) {
+    return [...fixes];
+  }
+  return [...fixes]
     .sort(
       (a, b) =>
         a.t - b.t ||
@@ -23,12 +32,15 @@ export const inTimeOrder = (fixes: readonly Fix[]): Fix[] =>
         (b.speedMs ?? -1) - (a.speedMs ?? -1),
     )
     .filter((fix, index, sorted) => fix.t !== sorted[index - 1]?.t);
+};
 
 export const isSamePlace = (a: Place, b: Place): boolean =>
   a.lat === b.lat && a.lng === b.lng;
 
+const IN_METRES = {units: 'meters'} as const;
+
 export const metresBetween = (a: Place, b: Place): number =>
-  distance([a.lng, a.lat], [b.lng, b.lat], {units: 'meters'});
+  distance([a.lng, a.lat], [b.lng, b.lat], IN_METRES);
 
 /** The change of heading at `via`, by the law of cosines. NaN if it is one of the ends. */
 export const turnDegOf = (from: Place, via: Place, to: Place): number => {

@@ -30,8 +30,8 @@ export const fastSpellsOf = (fixes: readonly Fix[]) => {
   pairsOf(fixes).forEach(([from, to], index) => {
     if (
       to.t - from.t > LONGEST_GAP_MS ||
-      speedBetween(from, to) < RUNNING_SPEED_MS ||
-      (stands(from) && stands(to))
+      (stands(from) && stands(to)) ||
+      speedBetween(from, to) < RUNNING_SPEED_MS
     ) {
       return;
     }

@@ -40,8 +40,8 @@ export interface Progress extends Omit<Footing, 'counted'> {
   stoppedBy: 'finish' | 'end' | null;
 }
 
-export const NO_PROGRESS: Progress = {
-  approach: null,
+const beforeStart = (approach: Approach | null): Progress => ({
+  approach,
   counted: null,
   countedBefore: null,
   stoodAtM: 0,
@@ -49,7 +49,9 @@ export const NO_PROGRESS: Progress = {
   speedStuck: false,
   speedMs: 0,
   stoppedBy: null,
-};
+});
+
+export const NO_PROGRESS = beforeStart(null);
 
 export interface Move {
   progress: Progress;
@@ -194,7 +196,7 @@ export const moveTo = (
 ): Move => {
   if (fix.t < round.startedAt) {
     const speedMs = stride?.speedMs ?? null;
-    return {progress: {...NO_PROGRESS, approach: {fix, speedMs}}, points: []};
+    return {progress: beforeStart({fix, speedMs}), points: []};
   }
   if (stride && isUnderWay(progress)) {
     return (

@@ -67,7 +67,7 @@ const stretchesOf = (steps: Steps): Steps[] => {
     const open = stretches.at(-1);
     if (
       open &&
-      (isBrief(open) || slotOf(open.at(-1)?.endM) === slotOf(step.endM))
+      (slotOf(open.at(-1)?.endM) === slotOf(step.endM) || isBrief(open))
     ) {
       open.push(step);
     } else {
