@@ -26,7 +26,11 @@ body,
   flex-direction: column;
 }
 
-/* react-native-web marks each outermost text and each input like this. */
-.large-text [dir='auto']:not(.banner) {
+/* react-native-web marks each outermost text like this. */
+.large-text [dir='auto']:not(.banner, input, textarea) {
   zoom: min(var(--font-scale), attr(data-max-scale type(<number>), 2));
+}
+
+.large-text :is(input, textarea) {
+  font-size: calc(16px * var(--font-scale));
 }

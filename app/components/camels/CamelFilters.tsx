@@ -5,7 +5,10 @@ import Chips from '../shared/Chips';
 import Segmented from '../shared/Segmented';
 import {useSexChoices} from './useSexChoices';
 
-type CamelFiltersProps = CamelSearch['filters'] & {withSex?: boolean};
+type CamelFiltersProps = CamelSearch['filters'] & {
+  withSex?: boolean;
+  wrap?: boolean;
+};
 
 /** A chip for each age class that the camels have, and optionally a choice of sex. */
 const CamelFilters = ({
@@ -14,6 +17,7 @@ const CamelFilters = ({
   sex,
   onChange,
   withSex,
+  wrap,
 }: CamelFiltersProps) => {
   const {t} = useTranslation();
   const sexes = useSexChoices();
@@ -29,6 +33,7 @@ const CamelFilters = ({
               label: t(`common.ageClass.${value}`),
             })),
           ]}
+          wrap={wrap}
           value={ageClass}
           onChange={value => onChange({ageClass: value})}
         />

@@ -40,7 +40,7 @@ const RankingFilters = ({filters, basis, onBasis}: RankingFiltersProps) => {
       />
       {open && (
         <Sheet title={title} onClose={onClose}>
-          <CamelFilters {...filters} withSex />
+          <CamelFilters {...filters} withSex wrap />
           <BasisSwitch value={basis} onChange={onBasis} />
           <Button kind="outline" title={t('common.done')} onPress={onClose} />
         </Sheet>
