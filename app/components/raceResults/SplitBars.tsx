@@ -45,13 +45,14 @@ const SplitBars = ({run}: SplitBarsProps) => {
             accessible
             role="listitem"
             style={styles.split}>
-            <Txt
-              variant="detail"
-              color="muted"
-              maxFontSizeMultiplier={WIDEST_SCALE}
-              style={{minWidth: NAME_DP * scale}}>
-              {nameOf(stretch)}
-            </Txt>
+            <View style={{minWidth: NAME_DP * scale}}>
+              <Txt
+                variant="detail"
+                color="muted"
+                maxFontSizeMultiplier={WIDEST_SCALE}>
+                {nameOf(stretch)}
+              </Txt>
+            </View>
             <View style={styles.track}>
               <View
                 style={[
