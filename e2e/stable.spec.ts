@@ -81,6 +81,9 @@ test('a search starts from its top, draws further rows after a pause, and is cle
 
   await search.fill('barq');
   await expect(first).toBeInViewport();
+  await search.fill('barq 27');
+  await expect(button(page, /Barq \d/)).toHaveText([/Barq 27/]);
+  await snap(page, 'one-match');
   await search.fill('barq 2');
   await expect(button(page, /Barq 28/)).toBeAttached();
 

@@ -1,5 +1,5 @@
 import type {Camel} from '@midmar/core';
-import {useDeferredValue, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
@@ -12,38 +12,34 @@ import type {CamelSearch} from '../../utils/useCamelSearch';
 import ListBody from '../shared/ListBody';
 import SearchField from '../shared/SearchField';
 import CamelFilters from './CamelFilters';
+import RowSlot from './RowSlot';
+import {useIsTyping} from './useIsTyping';
+import {ROWS_IN_VIEW, useSlots, type Slot} from './useSlots';
 
-interface SearchableCamelsProps extends Omit<FlatListProps<Camel>, 'data'> {
+interface SearchableCamelsProps extends Omit<
+  FlatListProps<Slot>,
+  'data' | 'renderItem'
+> {
   search: CamelSearch;
+  renderRow: (camel: Camel) => ReactNode;
   withSex?: boolean;
 }
 
 /** By position, so that a keystroke refills the rows instead of building new ones. */
-const slotOf = (_: Camel, index: number) => String(index);
-
-const ROWS_IN_VIEW = 6;
-
-/** The rows in view change first, and those below them a moment later. */
-const useTopFirst = (camels: Camel[]) => {
-  const earlier = useDeferredValue(camels);
-  return earlier === camels
-    ? camels
-    : camels
-        .slice(0, ROWS_IN_VIEW)
-        .concat(earlier.slice(ROWS_IN_VIEW, camels.length));
-};
+const keyOf = (_: Slot, index: number) => String(index);
 
 /** The camels that match, under a search field and filters that stay in view. */
 const SearchableCamels = ({
   search,
+  renderRow,
   withSex,
   ...list
 }: SearchableCamelsProps) => {
   const {t} = useTranslation();
-  const scroller = useRef<FlatList<Camel>>(null);
+  const scroller = useRef<FlatList<Slot>>(null);
   const isScrolled = useRef(false);
   const {query, filters} = search;
-  const [isTyping, setIsTyping] = useState(false);
+  const [isTyping, setIsTyping] = useIsTyping(query);
 
   useEffect(() => {
     // Even a scroll that moves nothing costs a layout.
@@ -57,7 +53,7 @@ const SearchableCamels = ({
     search.setQuery(text);
   };
 
-  const onScroll: FlatListProps<Camel>['onScroll'] = ({nativeEvent}) => {
+  const onScroll: FlatListProps<Slot>['onScroll'] = ({nativeEvent}) => {
     isScrolled.current = nativeEvent.contentOffset.y > 0;
     if (isScrolled.current) {
       setIsTyping(false);
@@ -77,9 +73,10 @@ const SearchableCamels = ({
       </View>
       <ListBody
         ref={scroller}
-        data={useTopFirst(search.matches)}
-        keyExtractor={slotOf}
-        // Each keystroke refills every row that is drawn, so those out of view wait for a scroll.
+        data={useSlots(search.matches)}
+        keyExtractor={keyOf}
+        renderItem={({item}) => <RowSlot>{item && renderRow(item)}</RowSlot>}
+        // Each keystroke refills every row that is drawn, so those out of view wait for a pause.
         windowSize={isTyping ? 1 : 3}
         initialNumToRender={ROWS_IN_VIEW}
         onScroll={onScroll}

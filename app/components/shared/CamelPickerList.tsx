@@ -28,7 +28,7 @@ const CamelPickerList = ({
     <SearchableCamels
       search={search}
       withSex={withSex}
-      renderItem={({item}) => <CamelPickerRow camel={item} {...row} />}
+      renderRow={camel => <CamelPickerRow camel={camel} {...row} />}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Notice
