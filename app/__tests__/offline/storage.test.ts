@@ -3,6 +3,7 @@ import {createCamel, updateCamel} from '../../redux/actions/camels';
 import * as selectors from '../../redux/selectors';
 import {recordsReceived} from '../../redux/slices/recordSlices';
 import {loadRace} from '../../redux/sync/loadRaces';
+import {loadCamels} from '../../redux/sync/loadStable';
 import {asUser} from '../../redux/sync/userScope';
 import {
   addCamel,
@@ -146,22 +147,23 @@ test('2,000 camels keep their 2,000 devices', async () => {
   ).toHaveLength(2000);
 });
 
-test('the stable opens before the history is read, which then replaces nothing newer', async () => {
-  const {phone, owner, race, round, stats} = await signedInPhone(addSeason);
-  phone.stop();
-  await owner.api.races.update(race.id, {name: 'Renamed'});
-  const {storage} = phone.services;
+/** Opens a stopped phone's app again, with a history that takes a second to read. */
+const reopenSlowly = ({link, services: {storage}}) => {
   const getMany = async keys => {
     if (keys.some(key => key.includes('/results/'))) {
       await new Promise(resolve => setTimeout(resolve, 1000));
     }
     return storage.getMany(keys);
   };
+  return startPhone(null, {server: link, storage: {...storage, getMany}});
+};
 
-  const slow = await startPhone(null, {
-    server: phone.link,
-    storage: {...storage, getMany},
-  });
+test('the stable opens before the history is read, which then replaces nothing newer', async () => {
+  const {phone, owner, race, round, stats} = await signedInPhone(addSeason);
+  phone.stop();
+  await owner.api.races.update(race.id, {name: 'Renamed'});
+
+  const slow = await reopenSlowly(phone);
   expect(slow.select(selectors.selectIsRestored)).toBe(true);
   expect(slow.select(selectors.selectCamels)).toHaveLength(1);
   expect(slow.select(selectors.selectRaces)).toEqual([]);
@@ -171,6 +173,33 @@ test('the stable opens before the history is read, which then replaces nothing n
   await elapse(1000);
   expect(slow.select(selectors.selectRace, race.id).name).toBe('Renamed');
   expect(slow.select(selectors.selectStatsOfRound, round.id)).toEqual(stats);
+});
+
+test('a camel that arrives while the history is read is stored, and the history stays', async () => {
+  const {phone, owner, round, stats} = await signedInPhone(addSeason);
+  phone.stop();
+  await addCamel(owner, 'Wadha');
+
+  const slow = await reopenSlowly(phone);
+  await slow.dispatch(asUser(loadCamels));
+  await elapse(2000);
+  await slow.setOnline(false);
+  await slow.restart();
+  expect(slow.select(selectors.selectCamels)).toHaveLength(2);
+  expect(slow.select(selectors.selectStatsOfRound, round.id)).toEqual(stats);
+});
+
+test('a 401 while the history is read takes the token off the phone', async () => {
+  const {phone, owner} = await signedInPhone(addSeason);
+  phone.stop();
+  owner.revokeOtherTokens();
+
+  const slow = await reopenSlowly(phone);
+  await expect(slow.dispatch(asUser(loadCamels))).rejects.toThrow();
+  await elapse(2000);
+  await slow.setOnline(false);
+  await slow.restart();
+  expect(slow.select(selectors.selectUser)).toBeNull();
 });
 
 test('an edit rewrites one chunk of the cache, and a refresh with no news rewrites none', async () => {

@@ -25,7 +25,7 @@ import {storageFailed} from '../storage/phoneStorage';
 import type {AppThunk} from '../store/thunk';
 import {ignore} from '../sync/background';
 import {apiWith} from '../sync/transport';
-import {asUser, beginRead, openScope, type UserScope} from '../sync/userScope';
+import {asUser, openScope, type UserScope} from '../sync/userScope';
 import {updatePreferences} from './account';
 
 /** All that the first screen shows. */
@@ -74,12 +74,7 @@ const leave =
     ]).catch(storageFailed);
   };
 
-const restoreHistory = asUser(async scope => {
-  const accept = beginRead(scope);
-  accept(await scope.storage.readCache(HISTORY_TABLES));
-});
-
-/** The app opens as soon as the stable is read, while years of history are still on their way. */
+/** Opens the app as soon as the stable is read, and leaves years of history to `restoreHistory`. */
 export const restoreSession =
   (): AppThunk =>
   async (dispatch, getState, {storage}) => {
@@ -100,8 +95,15 @@ export const restoreSession =
         stored ? {...stored.session, account: open ? account : null} : {},
       ),
     );
-    if (open) {
-      await dispatch(restoreHistory);
+  };
+
+/** Adds only the records of which the server has said nothing yet. */
+export const restoreHistory =
+  (): AppThunk =>
+  async (_dispatch, _getState, {scope}) => {
+    if (scope) {
+      const stored = await scope.storage.readCache(HISTORY_TABLES);
+      scope.dispatch(recordsReceived(scope.freshness.newsIn(stored, 0)));
     }
   };
 

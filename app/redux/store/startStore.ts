@@ -1,19 +1,26 @@
 import type {AppStore} from '.';
-import {restoreSession} from '../actions/session';
+import {restoreHistory, restoreSession} from '../actions/session';
 import {readsApi} from '../slices/readsApi';
 import {keepInSync} from '../sync/keepInSync';
-import {keepSaved} from '../sync/keepSaved';
+import {keepCacheSaved, keepSessionSaved} from '../sync/keepSaved';
 import {watchConnection} from '../sync/watchConnection';
 
 /** Restores the store from the phone, then does all background work until the returned function is called. */
 export const startStore = (store: AppStore): (() => void) => {
   const stops = [watchConnection(store)];
   let isStopped = false;
-
-  void store.dispatch(restoreSession()).then(() => {
+  const begin = (job: (store: AppStore) => () => void) => {
     if (!isStopped) {
-      stops.push(keepSaved(store), keepInSync(store));
+      stops.push(job(store));
     }
+  };
+
+  void store.dispatch(restoreSession()).then(async () => {
+    begin(keepSessionSaved);
+    // A cache saved without its history would lose it.
+    await store.dispatch(restoreHistory());
+    begin(keepCacheSaved);
+    begin(keepInSync);
   });
 
   return () => {

@@ -11,21 +11,29 @@ const saveSession: AppThunk = (_dispatch, getState, {storage}) =>
 const saveCache: AppThunk = async (_dispatch, getState, {scope}) =>
   scope?.storage.saveCache(getState().records).catch(ignore);
 
-/** Writes the session and the cache as they change. The queue writes each edit itself. */
-export const keepSaved = (store: AppStore) => {
+export const keepSessionSaved = (store: AppStore) => {
+  const save = () => void store.dispatch(saveSession);
+  const stops = [
+    observe(store, state => state.session, save),
+    observe(store, state => state.clock, save),
+  ];
+  return () => stops.forEach(stop => stop());
+};
+
+/** The queue is no part of it, and writes each edit itself. */
+export const keepCacheSaved = (store: AppStore) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const onSessionChange = () => void store.dispatch(saveSession);
-  const onRecordsChange = () => {
+  const saveSoon = () => {
     timer ??= setTimeout(() => {
       timer = undefined;
       void store.dispatch(saveCache);
     }, CACHE_DELAY_MS);
   };
-  const stops = [
-    observe(store, state => state.session, onSessionChange),
-    observe(store, state => state.clock, onSessionChange),
-    observe(store, state => state.records, onRecordsChange),
-    () => clearTimeout(timer),
-  ];
-  return () => stops.forEach(stop => stop());
+  // The first screen may have had replies already.
+  saveSoon();
+  const stopObserving = observe(store, state => state.records, saveSoon);
+  return () => {
+    stopObserving();
+    clearTimeout(timer);
+  };
 };
