@@ -174,8 +174,9 @@ test('a device moved offline leaves its old camel and displaces the other device
       settings: {volume: 9, whipIntervalS: 10},
     });
   }
-  expect(new Set(phone.select(selectors.selectDevices))).toEqual(
-    new Set(await owner.api.devices.list()),
+  const stored = await owner.api.devices.list();
+  expect(phone.select(selectors.selectDevices)).toEqual(
+    [spare, device].map(({id}) => stored.find(each => each.id === id)),
   );
 });
 
