@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {expect, expectAccessible, resetCodeIn, snap, test} from './support';
+import {button} from './support/stable.ts';
 
-const press = (scope, name) =>
-  scope.getByRole('button', {name, exact: true}).click();
+const press = (scope, name) => button(scope, name).click();
 const field = (page, name) =>
   page.getByLabel(name, {exact: true}).filter({visible: true});
 

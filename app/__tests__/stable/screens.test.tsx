@@ -81,6 +81,35 @@ test("Android's back button asks before it leaves a form, and then closes only t
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sabha');
 });
 
+test('a taken e-mail is said beside its field, until the address is changed', async () => {
+  const {phone, owner} = await signedInPhone();
+  owner.revokeOtherTokens();
+  await openApp(phone);
+  await press('Create a free account');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
+  await press('Create account');
+  expect(screen.getByText(/already exists/)).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'salem@example.com');
+  await settle();
+  expect(screen.queryByText(/already exists/)).toBeNull();
+});
+
+test('an unsent microchip number keeps its groups in order', async () => {
+  const {phone} = await signedInPhone();
+  await phone.setOnline(false);
+  await openApp(phone);
+  await press('Add camel');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Sabha');
+  fireEvent.changeText(screen.getByLabelText('Microchip number'), '985 120');
+  await press('Save');
+  fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+  await settle();
+  await press(/Unsent changes/);
+
+  expect(screen.getByText('\u2068985 120\u2069')).toBeOnTheScreen();
+});
+
 test.each([
   ['askable', 'Know when a round starts'],
   ['blocked', 'Notifications are off'],

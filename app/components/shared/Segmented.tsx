@@ -1,18 +1,15 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {palette, radius, space} from '../../assets/theme';
 import type {ChoiceProps} from '../../models/choice';
-import {useIsCramped} from '../../utils/useIsCramped';
 import Options from './Options';
 
 /** A few short choices that share one line. */
 const Segmented = <Value,>({label, ...options}: ChoiceProps<Value>) => {
-  const cramped = useIsCramped();
+  // With large text, a long label needs the room that a short one leaves.
+  const equal = useWindowDimensions().fontScale <= 1;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      <Options
-        {...options}
-        style={[styles.segment, !cramped && styles.equal]}
-      />
+      <Options {...options} style={[styles.segment, equal && styles.equal]} />
     </View>
   );
 };

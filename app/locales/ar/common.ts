@@ -9,7 +9,6 @@ export default {
   close: 'إغلاق',
   delete: 'حذف',
   done: 'تم',
-  edit: 'تعديل',
   save: 'حفظ',
   retry: 'إعادة المحاولة',
   all: 'الكل',

@@ -6,7 +6,6 @@ export default {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   save: 'Save',
   retry: 'Retry',
   all: 'All',
