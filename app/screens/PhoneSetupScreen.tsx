@@ -53,6 +53,7 @@ const PhoneSetupScreen = ({navigation, route}: ScreenProps<'PhoneSetup'>) => {
           body={t('devices.phone.install')}
         />
         <Chips
+          wrap
           label={t('devices.phone.app')}
           choices={TRACKING_APPS}
           value={app}

@@ -39,7 +39,9 @@ const FittingCard = ({device: {id: deviceId, camelId}}: FittingCardProps) => {
         <Txt variant="detail" color="muted">
           {t('devices.detail.fittedTo')}
         </Txt>
-        <Txt variant="heading">{camel.name}</Txt>
+        <Txt variant="heading" maxFontSizeMultiplier={1.3}>
+          {camel.name}
+        </Txt>
       </View>
     </PairingCard>
   );

@@ -14,7 +14,7 @@ const NoteTextField = ({control}: NoteFieldProps) => {
   const {t} = useTranslation();
   const format = useFormat();
   // In code points, as the limit is.
-  const {length} = [...(useWatch({control, name: 'text'}) ?? '')];
+  const {length} = Array.from(useWatch({control, name: 'text'}) ?? '');
   return (
     <Card style={styles.card}>
       <FormField

@@ -16,7 +16,7 @@ const FailureSheet = ({failure, onClose}: FailureSheetProps) => {
     failure && (
       <Sheet title={t('common.failed')} onClose={onClose}>
         <FailureNotice failure={failure} />
-        <Button title={t('common.done')} onPress={onClose} />
+        <Button title={t('common.ok')} onPress={onClose} />
       </Sheet>
     )
   );

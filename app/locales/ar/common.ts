@@ -9,6 +9,7 @@ export default {
   close: 'إغلاق',
   delete: 'حذف',
   done: 'تم',
+  ok: 'حسنًا',
   save: 'حفظ',
   retry: 'إعادة المحاولة',
   all: 'الكل',

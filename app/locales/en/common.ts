@@ -6,6 +6,7 @@ export default {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  ok: 'OK',
   save: 'Save',
   retry: 'Retry',
   all: 'All',
