@@ -1,6 +1,8 @@
 import {type Fix, pairsOf, speedBetween, type Stride, strideOf} from './fix.ts';
 
 export const MAX_SPEED_MS = 25;
+/** Keeps rounding from dropping a step of exactly `MAX_SPEED_MS`. */
+const SPEED_TOLERANCE_MS = 1e-6;
 /** Well above a walk, and below the slowest training trot. */
 export const RUNNING_SPEED_MS = 3.5;
 export const GAP_MS = 15_000;
@@ -68,7 +70,7 @@ export const screenFix = (screening: Screening | null, fix: Fix): Screened => {
       return {verdict: 'outvoted', since: wokeAt, rivals: [...allies, fix]};
     }
   }
-  if (speedMs <= MAX_SPEED_MS) {
+  if (speedMs <= MAX_SPEED_MS + SPEED_TOLERANCE_MS) {
     return {
       verdict: 'plausible',
       screening: plausibleAfter(screening, fix, speedMs),

@@ -210,6 +210,15 @@ describe('the result', () => {
     expect(measureRun(fixes, roundOf(1000)).marks).toEqual([]);
   });
 
+  test.each([1, 10])('counts exactly 25 m/s at %d s reports', intervalS => {
+    const fixes = fixesOf(0, 40, intervalS, seconds => seconds * 25);
+    expect(measureRun(fixes, roundOf(1000))).toMatchObject({
+      finished: true,
+      totalTimeS: 40,
+      topSpeedMs: expect.closeTo(25, 4),
+    });
+  });
+
   test('takes its top speed over 5 s, not from one long step', () => {
     const lurch = seconds => steady(seconds) + (seconds >= 45 ? 10 : 0);
     expect(measureRun(fixesOf(0, 60, 1, lurch), OPEN).topSpeedMs).toBeCloseTo(
