@@ -1,21 +1,28 @@
 import {
   type Fix,
+  isSamePlace,
   metresBetween,
   pairsOf,
   secondsBetween,
   speedBetween,
 } from './fix.ts';
-import {GAP_MS, RUNNING_SPEED_MS, WAKING_MS} from './plausibility.ts';
+import {CLOCK_SLACK_MS} from './origin.ts';
+import {
+  GAP_MS,
+  ROAD_SPEED_MS,
+  RUNNING_SPEED_MS,
+  WAKING_MS,
+} from './plausibility.ts';
 import {isWithin, type TimeSpan} from './round.ts';
 import type {Trace} from './trace.ts';
 import {movingTimeS, type TrailPoint} from './trail.ts';
 
-/** 54 km/h, which no camel holds. Races average 36 to 41. */
-export const ROAD_SPEED_MS = 15;
 /** Noise and a change of pace explain this much of a step. It is about a second of a race. */
 const SLACK_M = 10;
 /** Too little to spoil a time, but it would add 2 km/h to a top speed. */
 const TOP_SPEED_SLACK_M = 3;
+/** No camel speeds up and slows down again in less. */
+const SHORTEST_SURGE_MS = 8000;
 
 type Stretch = [from: Fix, to: Fix];
 
@@ -37,8 +44,17 @@ const wakingsOf = (plausible: readonly Fix[]) => {
   return wakings;
 };
 
-const outrunsAnyCamel = (from: TrailPoint, to: TrailPoint) =>
-  (to.speedMs - ROAD_SPEED_MS) * movingTimeS(from, to) > SLACK_M;
+/** Past fixes that did not count, faster than any camel and than this one then went. */
+const catchesUp = (
+  [from, to, next]: [TrailPoint, TrailPoint, TrailPoint | undefined],
+  log: readonly Fix[],
+) => {
+  const paceMs = Math.max(ROAD_SPEED_MS, (next ?? from).speedMs);
+  return (
+    (to.speedMs - paceMs) * movingTimeS(from, to) > SLACK_M &&
+    log.some(({t}) => t > from.t && t < to.t)
+  );
+};
 
 /** Out to a stray fix and back. A real corner is taken no faster than the steps around it. */
 const isDetour = (from: TrailPoint, to: TrailPoint, next: TrailPoint) => {
@@ -50,13 +66,13 @@ const isDetour = (from: TrailPoint, to: TrailPoint, next: TrailPoint) => {
   );
 };
 
-const leapsOf = (trail: readonly TrailPoint[]) => {
+const leapsOf = (trail: readonly TrailPoint[], log: readonly Fix[]) => {
   const leaps: Stretch[] = [];
   trail.forEach((from, index) => {
     const via = trail[index + 1];
     const to = trail[index + 2];
     const next = trail[index + 3];
-    if (via && outrunsAnyCamel(from, via)) {
+    if (via && catchesUp([from, via, to], log)) {
       leaps.push([from, via]);
     }
     if (to && next && isDetour(from, to, next)) {
@@ -66,7 +82,7 @@ const leapsOf = (trail: readonly TrailPoint[]) => {
   return leaps;
 };
 
-/** A waking receiver's steps that do not fit the pace beside them, or the way that the camel then went. */
+/** A waking receiver's steps that do not fit the pace or the way that the camel then went. */
 const lurchesOf = (waking: readonly Fix[], origin: Fix, slackM: number) =>
   waking.flatMap((fix, index): Stretch[] => {
     const before = waking[index - 1];
@@ -74,11 +90,17 @@ const lurchesOf = (waking: readonly Fix[], origin: Fix, slackM: number) =>
     if (!to || to.t <= origin.t) {
       return [];
     }
-    const from = fix.t < origin.t ? origin : fix;
+    const isOrigin =
+      origin.t - fix.t < CLOCK_SLACK_MS && isSamePlace(fix, origin);
+    const from = fix.t < origin.t && !isOrigin ? origin : fix;
     const speedMs = speedBetween(fix, to);
+    const beforeMs = before ? speedBetween(before, fix) : 0;
+    const maySurge =
+      beforeMs >= RUNNING_SPEED_MS && to.t - fix.t >= SHORTEST_SURGE_MS;
     const paceMs = Math.max(
-      before ? speedBetween(before, fix) : 0,
+      beforeMs,
       next ? speedBetween(to, next) : speedMs,
+      maySurge ? ROAD_SPEED_MS : 0,
     );
     const mayTurn = before && speedMs < RUNNING_SPEED_MS;
     const headwayM =
@@ -107,7 +129,7 @@ export const jumpsIn = (
   }
   const wakings = wakingsOf(plausible).slice(wasAwake(log, first) ? 1 : 0);
   return [
-    ...leapsOf(trail),
+    ...leapsOf(trail, log),
     ...wakings.flatMap(waking => lurchesOf(waking, origin, SLACK_M)),
   ].map(spanOf);
 };

@@ -4,8 +4,8 @@ import {MAX_SPEED_MS} from './plausibility.ts';
 import type {TrailPoint} from './trail.ts';
 
 const ABOVE_A_WALK_MS = 2.5;
-/** Many trackers date fixes in whole seconds, so a lone fix this near Start is the fix at Start. */
-const CLOCK_SLACK_MS = 1000;
+/** Clocks differ by this much, so a lone fix so near Start is the fix at Start. */
+export const CLOCK_SLACK_MS = 2000;
 
 /** The last plausible fix before Start. */
 export interface Approach {

@@ -1,8 +1,10 @@
 import {type Fix, pairsOf, speedBetween, type Stride, strideOf} from './fix.ts';
 
 export const MAX_SPEED_MS = 25;
-/** Keeps rounding from dropping a step of exactly `MAX_SPEED_MS`. */
+/** Keeps rounding from putting a step of exactly a limit over it. */
 const SPEED_TOLERANCE_MS = 1e-6;
+/** 54 km/h, which no camel holds. Races average 36 to 41. */
+export const ROAD_SPEED_MS = 15;
 /** Well above a walk, and below the slowest training trot. */
 export const RUNNING_SPEED_MS = 3.5;
 export const GAP_MS = 15_000;
@@ -50,7 +52,7 @@ const plausibleAfter = (
 const alliesOf = ({rivals = []}: Screening, fix: Fix, fromLastMs: number) => {
   const rival = rivals.at(-1);
   return rival &&
-    fromLastMs > MAX_SPEED_MS / 2 &&
+    fromLastMs > ROAD_SPEED_MS + SPEED_TOLERANCE_MS &&
     speedBetween(rival, fix) <= Math.min(fromLastMs, MAX_SPEED_MS)
     ? rivals
     : [];

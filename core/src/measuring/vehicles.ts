@@ -1,6 +1,6 @@
 import {type Fix, inTimeOrder, pairsOf, speedBetween} from './fix.ts';
 import type {Gallop} from './gallops.ts';
-import {ROAD_SPEED_MS} from './jumps.ts';
+import {ROAD_SPEED_MS} from './plausibility.ts';
 import {isWithin} from './round.ts';
 
 const ROAD_SPELL_MS = 30_000;

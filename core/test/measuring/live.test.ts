@@ -9,45 +9,48 @@ import {
 } from '../../src/index.ts';
 import {at, fixAt, fixesOf, follow, roundOf, steady} from './track.ts';
 
-describe.each([-0.9, -0.2, 0, 0.3, 2])('exact points from %d s', firstS => {
-  describe.each([{}, {speedMs: 10}])('with %j', rest => {
-    const round = roundOf(1000);
-    const step = count => fixAt(firstS + count * 10, count * 100, rest);
-    const steps = Array.from({length: 11}, (_, count) => step(count));
+describe.each([-1.5, -0.9, -0.2, 0, 0.3, 2])(
+  'exact points from %d s',
+  firstS => {
+    describe.each([{}, {speedMs: 10}])('with %j', rest => {
+      const round = roundOf(1000);
+      const step = count => fixAt(firstS + count * 10, count * 100, rest);
+      const steps = Array.from({length: 11}, (_, count) => step(count));
 
-    test('show 36 km/h, grow by 100 m a step and finish on the tenth', () => {
-      const camel = follow(round);
-      camel.hear(step(0));
-      for (let count = 1; count <= 10; count++) {
-        camel.hear(step(count));
-        const standing = camel.standing(firstS + count * 10);
-        expect(standing.distanceM).toBeCloseTo(count * 100, 4);
-        expect(standing.speedMs * 3.6).toBeCloseTo(36, 4);
-        expect(standing.finished).toBe(count === 10);
-      }
-    });
+      test('show 36 km/h, grow by 100 m a step and finish on the tenth', () => {
+        const camel = follow(round);
+        camel.hear(step(0));
+        for (let count = 1; count <= 10; count++) {
+          camel.hear(step(count));
+          const standing = camel.standing(firstS + count * 10);
+          expect(standing.distanceM).toBeCloseTo(count * 100, 4);
+          expect(standing.speedMs * 3.6).toBeCloseTo(36, 4);
+          expect(standing.finished).toBe(count === 10);
+        }
+      });
 
-    test('give an unmarked result', () => {
-      expect(measureRun(steps, round)).toMatchObject({
-        finished: true,
-        distanceM: 1000,
-        totalTimeS: 100 + firstS,
-        topSpeedMs: expect.closeTo(10, 4),
-        splits: [50 + firstS, 50],
-        marks: [],
+      test('give an unmarked result', () => {
+        expect(measureRun(steps, round)).toMatchObject({
+          finished: true,
+          distanceM: 1000,
+          totalTimeS: 100 + firstS,
+          topSpeedMs: expect.closeTo(10, 4),
+          splits: [50 + firstS, 50],
+          marks: [],
+        });
+      });
+
+      test('are unchanged by a point at 40 m/s', () => {
+        const camel = follow(round, steps.slice(0, 4));
+        const {lastHeardAt, ...before} = camel.standing(40);
+        expect(camel.hear(fixAt(firstS + 35, 500, rest))).toEqual([]);
+        expect(camel.standing(40)).toMatchObject(before);
+        camel.hear(step(4));
+        expect(camel.standing(45).distanceM).toBeCloseTo(400, 4);
       });
     });
-
-    test('are unchanged by a point at 40 m/s', () => {
-      const camel = follow(round, steps.slice(0, 4));
-      const {lastHeardAt, ...before} = camel.standing(40);
-      expect(camel.hear(fixAt(firstS + 35, 500, rest))).toEqual([]);
-      expect(camel.standing(40)).toMatchObject(before);
-      camel.hear(step(4));
-      expect(camel.standing(45).distanceM).toBeCloseTo(400, 4);
-    });
-  });
-});
+  },
+);
 
 describe('late fixes', () => {
   test('fixes at 0, 10, 30, 20 and 40 s make 400 m, and never less than before', () => {
