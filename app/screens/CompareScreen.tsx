@@ -24,7 +24,9 @@ const CompareScreen = ({navigation, route}: ScreenProps<'Compare'>) => {
   const contenders = slots.filter((slot): slot is Contender =>
     Boolean(slot.run?.curve.length),
   );
-  const loading = slots.some(({run, read}) => !run && read.loading);
+  const unloaded = slots.some(
+    ({run, read}) => !run && (read.loading || read.failure),
+  );
   const full = runs.length >= MAX_COMPARED_RUNS;
 
   const onAdd = () => navigation.navigate('RunPicker', {runs});
@@ -64,7 +66,7 @@ const CompareScreen = ({navigation, route}: ScreenProps<'Compare'>) => {
         {contenders.length >= MIN_COMPARED_RUNS ? (
           <ComparedRuns contenders={contenders} />
         ) : (
-          !loading && (
+          !unloaded && (
             <EmptyState
               icon={GitCompareArrows}
               title={t('compare.tooFew.title')}
