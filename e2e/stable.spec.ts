@@ -93,6 +93,24 @@ test('a search starts from its top, draws further rows after a pause, and is cle
   await expect(button(page, /Asayel/)).toBeInViewport();
 });
 
+test('a long list draws only the rows near the view, whatever the phone’s height', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  for (let number = 10; number < 50; number += 1) {
+    await owner.addCamel(`Barq ${number}`);
+  }
+  await phone.signIn();
+  await expect(button(page, /Barq 19/)).toBeAttached();
+
+  for (let height = 800; height > 740; height -= 5) {
+    await page.setViewportSize({width: 390, height});
+    await page.waitForTimeout(200);
+    expect(await button(page, /Barq \d/).count()).toBeLessThan(20);
+  }
+});
+
 test('an edit sends only what changed, and a refused camera leaves the gallery', async ({
   owner,
   phone,

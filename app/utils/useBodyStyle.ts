@@ -10,7 +10,6 @@ export const useBodyStyle = (): ViewStyle => {
   const {bottom} = useSafeAreaInsets();
   return {
     flexGrow: 1,
-    gap: space.md,
     padding: space.lg,
     paddingBottom: space.lg + (aboveTabs ? 0 : bottom),
   };
